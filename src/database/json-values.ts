@@ -1,0 +1,33 @@
+import { AppError } from '@/domain/app-error';
+
+import type { Database } from './key-value-storage';
+
+/** Android writes a larger value but cannot read it back: a row must fit a 2 MiB cursor window. */
+export const MAX_VALUE_BYTES = 2_000_000;
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+/** Throws when the result could not be read back. */
+export function serializeValue(value: unknown): string {
+  const json = JSON.stringify(value);
+  if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return json;
+  const byteCount = new TextEncoder().encode(json).length;
+  if (byteCount > MAX_VALUE_BYTES) {
+    throw new AppError('value-too-large', `byteCount=${byteCount} exceeds ${MAX_VALUE_BYTES}`);
+  }
+  return json;
+}
+
+/** Returns null when `key` is absent, the read fails, or the value is rejected by `parseValue`. */
+export async function readValue<Value>(
+  { storage, logError }: Database,
+  key: string,
+  parseValue: (input: unknown) => Value,
+): Promise<Value | null> {
+  try {
+    const json = await storage.get(key);
+    return json === null ? null : parseValue(JSON.parse(json));
+  } catch (error) {
+    logError(`Failed to read key=${key}`, error);
+    return null;
+  }
+}
