@@ -1,0 +1,84 @@
+import { Checkbox } from 'expo-checkbox';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
+
+import { Touchable } from './touchable';
+
+const BOX_SIZE = 28;
+
+interface CheckboxRowProps {
+  label: string;
+  /** Read by screen readers after the name and the state. */
+  description: string;
+  checked: boolean;
+  expanded?: boolean;
+  onPress: () => void;
+  /** Replaces the box on a row that cannot be ticked. The row is then a button. */
+  marker?: ReactNode;
+  children: ReactNode;
+}
+
+/** The whole row is the checkbox. */
+export function CheckboxRow({
+  label,
+  description,
+  checked,
+  expanded,
+  onPress,
+  marker,
+  children,
+}: CheckboxRowProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={styles.container}>
+      {/* The drawn box is a sibling of the control, so that no checkbox contains another. */}
+      <View aria-hidden style={styles.markerSlot}>
+        {marker ?? (
+          <Checkbox
+            value={checked}
+            color={checked ? palette.checkboxFill : palette.controlOutline}
+            style={styles.box}
+          />
+        )}
+      </View>
+      <Touchable
+        role={marker ? 'button' : 'checkbox'}
+        aria-label={label}
+        aria-checked={marker ? undefined : checked}
+        aria-expanded={expanded}
+        accessibilityHint={description}
+        onPress={() => onPress()}
+        style={styles.row}
+      >
+        {children}
+      </Touchable>
+    </View>
+  );
+}
+
+const MARKER_SLOT_WIDTH = BOX_SIZE + 2 * spacing.lg;
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  markerSlot: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: MARKER_SLOT_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  box: { width: BOX_SIZE, height: BOX_SIZE, borderRadius: 8 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 62,
+    paddingLeft: MARKER_SLOT_WIDTH,
+    paddingVertical: 10,
+  },
+});
