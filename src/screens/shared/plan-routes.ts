@@ -1,0 +1,28 @@
+import { router, type Href } from 'expo-router';
+
+type PlanRouteName =
+  | 'stops'
+  | 'cargo'
+  | 'loading'
+  | 'edit'
+  | 'stop-editor'
+  | 'cargo-editor'
+  | 'load-checklist'
+  | 'unload-checklist'
+  | 'load-summary'
+  | 'route-summary'
+  | 'share';
+
+export function buildPlanHref(
+  planId: string,
+  routeName: PlanRouteName,
+  params?: { stopId?: string; itemId?: string },
+): Href {
+  return { pathname: `/plan/[planId]/${routeName}`, params: { planId, ...params } };
+}
+
+/** Opens a plan directly above the plan list, closing whatever else is open. */
+export function switchToPlan(planId: string, routeName: PlanRouteName): void {
+  router.dismissTo('/');
+  router.push(buildPlanHref(planId, routeName));
+}
