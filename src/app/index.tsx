@@ -1,0 +1,1 @@
+export { PlanListScreen as default } from '@/screens/plan-list/plan-list-screen';

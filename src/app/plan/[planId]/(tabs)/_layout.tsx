@@ -1,0 +1,1 @@
+export { PlanTabsLayout as default } from '@/screens/plan-detail/plan-tabs-layout';

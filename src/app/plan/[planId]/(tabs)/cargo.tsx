@@ -1,0 +1,1 @@
+export { CargoTab as default } from '@/screens/cargo-tab/cargo-tab';

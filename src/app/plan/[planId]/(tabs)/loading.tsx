@@ -1,0 +1,1 @@
+export { LoadingTab as default } from '@/screens/loading-tab/loading-tab';

@@ -1,0 +1,1 @@
+export { StopsTab as default } from '@/screens/stops-tab/stops-tab';

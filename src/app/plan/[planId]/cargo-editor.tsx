@@ -1,0 +1,1 @@
+export { CargoEditorScreen as default } from '@/screens/cargo-editor/cargo-editor-screen';

@@ -1,0 +1,1 @@
+export { EditPlanScreen as default } from '@/screens/plan-editor/edit-plan-screen';

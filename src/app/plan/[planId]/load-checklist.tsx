@@ -1,0 +1,1 @@
+export { LoadChecklistScreen as default } from '@/screens/load-checklist/load-checklist-screen';

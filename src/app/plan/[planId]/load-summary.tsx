@@ -1,0 +1,1 @@
+export { LoadSummaryScreen as default } from '@/screens/summary/load-summary-screen';

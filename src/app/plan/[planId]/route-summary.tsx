@@ -1,0 +1,1 @@
+export { RouteSummaryScreen as default } from '@/screens/summary/route-summary-screen';

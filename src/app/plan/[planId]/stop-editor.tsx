@@ -1,0 +1,1 @@
+export { StopEditorScreen as default } from '@/screens/stop-editor/stop-editor-screen';

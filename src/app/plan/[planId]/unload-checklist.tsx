@@ -1,0 +1,1 @@
+export { UnloadChecklistScreen as default } from '@/screens/unload-checklist/unload-checklist-screen';

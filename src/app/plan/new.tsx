@@ -1,0 +1,1 @@
+export { NewPlanScreen as default } from '@/screens/plan-editor/new-plan-screen';

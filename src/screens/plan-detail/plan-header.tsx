@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState, type ReactElement } from 'react';
+
+import { Chip } from '@/components/chip';
+import { IconButton } from '@/components/icon-button';
+import { Header } from '@/components/layout/header';
+import { sumWeightKg } from '@/domain/weight';
+import { usePlan } from '@/hooks/use-plan';
+import { useSetting } from '@/hooks/use-setting';
+import { PlanMenu } from '@/screens/shared/plan-menu';
+import { buildPlanHref } from '@/screens/shared/plan-routes';
+import { formatWeight } from '@/ui/format/measures';
+import { formatCount, joinDetails } from '@/ui/format/phrases';
+import { useWindowLayout } from '@/ui/window-layout';
+
+export function PlanHeader(): ReactElement {
+  const { plan, stops, cargo } = usePlan();
+  const unitSystem = useSetting('unitSystem');
+  const { isNarrow } = useWindowLayout();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <>
+      <Header
+        title={plan.name}
+        subtitle={joinDetails(
+          plan.archived && 'Archived',
+          !isNarrow && plan.vehicle,
+          formatCount(stops.length, 'stop'),
+          formatWeight(sumWeightKg(cargo), unitSystem),
+        )}
+        actions={
+          <>
+            <Chip
+              variant="tonal"
+              icon={isNarrow ? undefined : ListChecks}
+              label="Unload"
+              onPress={() => router.navigate(buildPlanHref(plan.id, 'unload-checklist'))}
+            />
+            <IconButton
+              icon={EllipsisVertical}
+              label="Plan options"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
+        }
+      />
+      {isMenuOpen && (
+        <PlanMenu
+          plan={plan}
+          onClose={() => setIsMenuOpen(false)}
+          onBeforeDelete={() => router.dismissTo('/')}
+        />
+      )}
+    </>
+  );
+}
