@@ -1,0 +1,10 @@
+const productionConfig = require('../app.config');
+
+module.exports = {
+  ...productionConfig,
+  platforms: [...productionConfig.platforms, 'web'],
+  icon: '../assets/icon.png',
+  android: { ...productionConfig.android, adaptiveIcon: undefined },
+  web: { output: 'single', favicon: '../assets/brand-mark.png' },
+  experiments: { ...productionConfig.experiments, typedRoutes: false },
+};
