@@ -1,0 +1,66 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/app-providers';
+
+import { createFakeServices, type FakeServices, type StoredData } from './fake-services';
+
+interface RenderOptions extends StoredData {
+  url?: string;
+  /** Used as given, in place of services built from `plans` and `settings`. */
+  services?: FakeServices;
+}
+
+/** Runs pending promises, and the timers that are due within `durationMs`. */
+export async function advanceTime(durationMs = 20) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Launches the app on its real routes, and returns its fake services. */
+export async function renderApp({ url = '/', services, ...storedData }: RenderOptions = {}) {
+  const appServices = services ?? createFakeServices(storedData);
+  renderRouter('./src/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <AppProviders services={appServices}>{children}</AppProviders>,
+  });
+  // The first pass reads storage and mounts the screen; the second lays out its list.
+  await advanceTime();
+  await advanceTime();
+  return appServices;
+}
+
+/** Closes the app and launches it again on the same storage. */
+export async function restartApp(services: FakeServices, url = '/') {
+  screen.unmount();
+  await renderApp({ services, url });
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEventAsync.press(getControl(role, name));
+  await advanceTime();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+/** Matches the accessible name only; `getByRole` also matches any text inside a control. */
+export function getControl(role: string, name: string | RegExp) {
+  const [control, ...others] = screen
+    .getAllByLabelText(name)
+    .filter((element) => element.props.role === role);
+  if (!control || others.length > 0) {
+    throw new Error(`Expected exactly one control with role=${role} and name=${name}`);
+  }
+  return control;
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  await fireEventAsync.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+/** Returns the accessible names of the rows with `testId`, in render order. */
+export function listRowNames(testId: 'plan-card' | 'stop-row' | 'loading-row'): string[] {
+  return screen.queryAllByTestId(testId).map((row) => row.props.accessibilityLabel);
+}
