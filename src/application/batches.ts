@@ -1,5 +1,8 @@
 import { chunk } from 'es-toolkit/array';
 
+/** The number of plans to validate, copy or serialize between two yields. */
+export const PLAN_BATCH_SIZE = 10;
+
 /** Receives the completed fraction of a long operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
@@ -21,4 +24,28 @@ export async function processInBatches<Value>(
     await processBatch(batch);
     onProgress?.((index + 1) / batches.length);
   }
+}
+
+/** Returns the listener for one phase of an operation, which spans the fractions `start` to `end`. */
+export function scaleProgress(
+  onProgress: ProgressListener | undefined,
+  start: number,
+  end: number,
+): ProgressListener {
+  return (fraction) => onProgress?.(start * (1 - fraction) + end * fraction);
+}
+
+/** Works like `values.map(mapValue)`, but yields between batches. */
+export async function mapInBatches<Value, Result>(
+  values: readonly Value[],
+  batchSize: number,
+  mapValue: (value: Value, index: number) => Result,
+  onProgress?: ProgressListener,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  const mapBatch = (batch: Value[]): void => {
+    for (const value of batch) results.push(mapValue(value, results.length));
+  };
+  await processInBatches(values, batchSize, mapBatch, onProgress);
+  return results;
 }

@@ -6,13 +6,16 @@ import type { Database } from './key-value-storage';
 export const MAX_VALUE_BYTES = 2_000_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
+export function fitsValueLimit(json: string): boolean {
+  if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return true;
+  return new TextEncoder().encode(json).length <= MAX_VALUE_BYTES;
+}
+
 /** Throws when the result could not be read back. */
 export function serializeValue(value: unknown): string {
   const json = JSON.stringify(value);
-  if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return json;
-  const byteCount = new TextEncoder().encode(json).length;
-  if (byteCount > MAX_VALUE_BYTES) {
-    throw new AppError('value-too-large', `byteCount=${byteCount} exceeds ${MAX_VALUE_BYTES}`);
+  if (!fitsValueLimit(json)) {
+    throw new AppError('value-too-large', `The value exceeds MAX_VALUE_BYTES=${MAX_VALUE_BYTES}`);
   }
   return json;
 }
