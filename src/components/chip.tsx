@@ -44,7 +44,14 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, styles[size], styles[appearance]]}>
+      <View
+        style={[
+          styles.chip,
+          styles[size],
+          styles[appearance],
+          checked && !icon && styles.withCheckMark,
+        ]}
+      >
         {leadingIcon && <Icon source={leadingIcon} color={contentColor} size={16} />}
         <AppText variant="bodyStrong" color={contentColor} maxFontSizeMultiplier={1.5}>
           {label}
@@ -66,7 +73,9 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: radius.pill,
   },
   regular: { minHeight: 36, paddingHorizontal: spacing.md },
-  large: { minHeight: 48, paddingHorizontal: spacing.lg },
+  large: { minHeight: 48, paddingHorizontal: 21 },
+  // Gives up the mark's width, so that choosing a chip does not move its neighbors.
+  withCheckMark: { paddingHorizontal: 10 },
   outlined: { borderColor: palette.outline, backgroundColor: palette.surface },
   tonal: { backgroundColor: palette.infoContainer },
   plain: { paddingHorizontal: 0 },

@@ -27,4 +27,6 @@ export function FigureRow({ figures, onPanel }: FigureRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ figure: { minWidth: '27%', maxWidth: '100%', gap: 2 } });
+const styles = StyleSheet.create({
+  figure: { minWidth: '29%', maxWidth: '100%', gap: 2, paddingRight: 6 },
+});

@@ -2,7 +2,16 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { sortByLoadIndex } from '@/domain/loading-order';
-import type { CargoDetails, CargoItem, EditContext, Plan, PlanRecord, Stop } from '@/domain/model';
+import type {
+  CargoDetails,
+  CargoItem,
+  DeliveryException,
+  EditContext,
+  ExceptionReason,
+  Plan,
+  PlanRecord,
+  Stop,
+} from '@/domain/model';
 import { parsePlanRecord } from '@/domain/plan-validation';
 
 const CREATED_AT = '2027-01-05T06:00:00.000Z';
@@ -78,9 +87,19 @@ export function buildPlanRecord({ stops: stopFields = [], ...planFields }: PlanF
   return parsePlanRecord({ plan, stops, cargo });
 }
 
-/** Stops A, B and C with one 10 kg item each: "Box A", "Box B" and "Box C". Its id is "abc". */
-export function buildThreeStopPlan(fields: Partial<Plan> = {}) {
-  const stops = ['A', 'B', 'C'].map((name) => ({ name, items: [{ label: `Box ${name}` }] }));
+/**
+ * Builds the plan "abc": stops A, B and C with one 10 kg item each, "Box A", "Box B" and "Box C".
+ * Each stop's and item's id is its name. `itemFields` is keyed by stop name.
+ */
+export function buildThreeStopPlan(
+  fields: Partial<Plan> = {},
+  itemFields: Record<string, Partial<CargoItem>> = {},
+) {
+  const stops = ['A', 'B', 'C'].map((name, index) => ({
+    id: name,
+    name,
+    items: [{ id: `Box ${name}`, label: `Box ${name}`, loadIndex: 3 - index, ...itemFields[name] }],
+  }));
   return buildPlanRecord({ id: 'abc', ...fields, stops });
 }
 
@@ -109,4 +128,30 @@ export function getStop(record: PlanRecord, name: string) {
 
 export function listLoadingLabels(record: PlanRecord) {
   return sortByLoadIndex(record.cargo).map((item) => item.label);
+}
+
+export const TUESDAY_LOADING_ORDER = [
+  'Compost bags',
+  'Fence panels',
+  'Clay pots',
+  'Water packs',
+  'Tissue cartons',
+  'Copy paper',
+  'Paint',
+  'Linen cages',
+  'Coffee beans',
+  'Menu cards',
+  'Wine glasses',
+  'Flour sacks',
+  'Butter',
+  'Egg trays',
+];
+
+export function buildException(
+  reason: ExceptionReason,
+  affectedQuantity = 1,
+  fields: Partial<DeliveryException> = {},
+): DeliveryException {
+  const remainsOnBoard = reason === 'refused' || reason === 'nobody-there';
+  return { reason, affectedQuantity, remainsOnBoard, note: null, ...fields };
 }

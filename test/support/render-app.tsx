@@ -1,7 +1,8 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/app-providers';
+import type { PlanRecord } from '@/domain/model';
 
 import { createFakeServices, type FakeServices, type StoredData } from './fake-services';
 
@@ -29,6 +30,15 @@ export async function renderApp({ url = '/', services, ...storedData }: RenderOp
   return appServices;
 }
 
+/** Launches the app with one stored plan, on one of that plan's routes. */
+export function renderPlan(
+  record: PlanRecord,
+  routeName: string,
+  settings?: StoredData['settings'],
+) {
+  return renderApp({ plans: [record], settings, url: `/plan/${record.plan.id}/${routeName}` });
+}
+
 /** Closes the app and launches it again on the same storage. */
 export async function restartApp(services: FakeServices, url = '/') {
   screen.unmount();
@@ -36,7 +46,8 @@ export async function restartApp(services: FakeServices, url = '/') {
 }
 
 export async function pressControl(role: string, name: string | RegExp) {
-  await fireEventAsync.press(getControl(role, name));
+  const control = getControl(role, name);
+  await act(async () => void fireEvent.press(control));
   await advanceTime();
 }
 
@@ -60,7 +71,24 @@ export async function enterText(label: string | RegExp, text: string) {
   await advanceTime();
 }
 
-/** Returns the accessible names of the rows with `testId`, in render order. */
+/** Enters `text` and presses Enter. */
+export async function submitText(label: string, text: string) {
+  await enterText(label, text);
+  fireEvent(screen.getByLabelText(label), 'submitEditing', { nativeEvent: { text } });
+  await advanceTime();
+}
+
+type Element = ReturnType<typeof screen.getByTestId>;
+
+/** Returns the `index` prop of the list cell that contains `element`. */
+function getCellIndex(element: Element | null): number {
+  return element ? (element.props.index ?? getCellIndex(element.parent)) : 0;
+}
+
+/** Returns the names of the rows with `testId` in display order; recycling changes the tree order. */
 export function listRowNames(testId: 'plan-card' | 'stop-row' | 'loading-row'): string[] {
-  return screen.queryAllByTestId(testId).map((row) => row.props.accessibilityLabel);
+  return screen
+    .queryAllByTestId(testId)
+    .sort((left, right) => getCellIndex(left) - getCellIndex(right))
+    .map((row) => row.props.accessibilityLabel);
 }

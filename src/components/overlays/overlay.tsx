@@ -1,9 +1,9 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import {
   createContext,
-  use,
   useEffect,
   useEffectEvent,
+  useId,
   useState,
   type ReactElement,
   type ReactNode,
@@ -11,22 +11,27 @@ import {
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/stack';
+import { useRequiredContext } from '@/ui/required-context';
 
-type CountUpdater = (update: (count: number) => number) => void;
+interface OverlayStack {
+  /** The open overlays, from the bottom one to the top one. */
+  overlayIds: string[];
+  setOverlayIds: (update: (overlayIds: string[]) => string[]) => void;
+}
 
-const OverlayCountContext = createContext<CountUpdater | null>(null);
+const OverlayStackContext = createContext<OverlayStack | null>(null);
 
-/** Draws overlays above `children`, and hides `children` from screen readers meanwhile. */
+/** Draws overlays above `children`. Screen readers reach only what is on top. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
   return (
-    <OverlayCountContext value={setOverlayCount}>
+    <OverlayStackContext value={{ overlayIds, setOverlayIds }}>
       <PortalProvider>
-        <Column fill collapsable={false} aria-hidden={overlayCount > 0}>
+        <Column fill collapsable={false} aria-hidden={overlayIds.length > 0}>
           {children}
         </Column>
       </PortalProvider>
-    </OverlayCountContext>
+    </OverlayStackContext>
   );
 }
 
@@ -43,13 +48,15 @@ interface OverlayProps {
  * the navigator, so they cannot use the route's hooks.
  */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactElement {
-  const setOverlayCount = use(OverlayCountContext);
+  const overlayId = useId();
+  const { overlayIds, setOverlayIds } = useRequiredContext(OverlayStackContext, 'OverlayProvider');
+  const isCovered = overlayIds.slice(0, -1).includes(overlayId);
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayCount?.((count) => count + 1);
-    return () => setOverlayCount?.((count) => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, [overlayId, setOverlayIds]);
 
   const handleBackPress = useEffectEvent(() => {
     onRequestClose();
@@ -67,7 +74,9 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
+        collapsable={false}
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         style={StyleSheet.absoluteFill}

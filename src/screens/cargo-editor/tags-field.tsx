@@ -36,6 +36,7 @@ export function TagsField({ control }: { control: CargoControl }): ReactElement 
         <AppTextInput
           ref={ref}
           aria-label="Tags"
+          accessibilityHint={error?.message}
           placeholder="Add tag"
           autoCapitalize="none"
           returnKeyType="done"

@@ -103,8 +103,8 @@ export const LoadingRow = memo(function LoadingRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 6, paddingTop: 2 },
-  content: { flex: 1, gap: 3, padding: 10, paddingTop: spacing.md, paddingRight: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 6, paddingTop: 1 },
+  content: { flex: 1, gap: 2, padding: spacing.sm, paddingTop: 11, paddingLeft: 10 },
   // The reason line runs below the move buttons; only the title makes room for them.
   title: { rowGap: 0, paddingRight: 2 * MIN_TOUCH_SIZE - spacing.lg },
   moveButtons: { position: 'absolute', top: 0, right: 0, flexDirection: 'row' },

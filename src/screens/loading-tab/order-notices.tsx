@@ -97,4 +97,6 @@ export function OrderNotices({
   );
 }
 
-const styles = StyleSheet.create({ belowDiagram: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  belowDiagram: { paddingTop: spacing.sm, marginBottom: -spacing.xs },
+});

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import { router, type Href } from 'expo-router';
 
 type PlanRouteName =
@@ -18,7 +19,9 @@ export function buildPlanHref(
   routeName: PlanRouteName,
   params?: { stopId?: string; itemId?: string },
 ): Href {
-  return { pathname: `/plan/[planId]/${routeName}`, params: { planId, ...params } };
+  // expo-router encodes a parameter once but decodes it twice, and an imported id can contain "%".
+  const encodedParams = mapValues({ planId, ...params }, (value = '') => encodeURIComponent(value));
+  return { pathname: `/plan/[planId]/${routeName}`, params: encodedParams };
 }
 
 /** Opens a plan directly above the plan list, closing whatever else is open. */

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { CardRow } from '@/components/card';
 import { ChipGroup } from '@/components/chip-group';
+import { rowStyles, RowText } from '@/components/menu-row';
 import { SwitchRow } from '@/components/switch-row';
 import { IMPLIED_REMAINS_ON_BOARD } from '@/domain/cargo-state';
 import type { ExceptionFormValues } from '@/domain/form-schemas';
@@ -21,6 +23,7 @@ interface ProblemFieldsProps {
 export function ProblemFields({ control, maxQuantity }: ProblemFieldsProps): ReactElement {
   const { field: reason, fieldState: reasonState } = useController({ control, name: 'reason' });
   const { field: remainsOnBoard } = useController({ control, name: 'remainsOnBoard' });
+  const impliedOnBoard = reason.value ? IMPLIED_REMAINS_ON_BOARD[reason.value] : undefined;
   return (
     <>
       <ChipGroup
@@ -44,16 +47,25 @@ export function ProblemFields({ control, maxQuantity }: ProblemFieldsProps): Rea
           returnKeyType="done"
         />
       )}
-      {reason.value && !(reason.value in IMPLIED_REMAINS_ON_BOARD) && (
-        <CardRow isFirst isLast>
+      {/* The row is always present, so that choosing a reason does not resize the sheet. */}
+      <CardRow isFirst isLast>
+        {impliedOnBoard === undefined ? (
           <SwitchRow
             title="Stays on board"
-            description="The affected pieces were not handed over"
+            description="The pieces were not handed over"
             checked={remainsOnBoard.value}
             onChange={remainsOnBoard.onChange}
           />
-        </CardRow>
-      )}
+        ) : (
+          <View accessible style={rowStyles.row}>
+            <RowText
+              title={impliedOnBoard ? 'Stays on board' : 'Not on board'}
+              description="The pieces count as not delivered"
+              titleColor="textMedium"
+            />
+          </View>
+        )}
+      </CardRow>
       <FormField control={control} name="note" label="Note (optional)" returnKeyType="done" />
     </>
   );
