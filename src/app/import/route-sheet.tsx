@@ -1,0 +1,1 @@
+export { RouteSheetImportScreen as default } from '@/screens/route-sheet-import/route-sheet-import-screen';

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/button';
+import { CheckboxRow } from '@/components/checkbox-row';
+import { RowText } from '@/components/menu-row';
+import { ChoiceSheet } from '@/components/overlays/choice-sheet';
+import { Sheet, SheetBody } from '@/components/overlays/sheet';
+import { Row } from '@/components/stack';
+import type { SheetColumn } from '@/domain/route-sheet/columns/sheet-columns';
+import { shortenText } from '@/domain/route-sheet/rows/row-reading';
+import {
+  assignColumns,
+  MULTI_COLUMN_FIELDS,
+  type SheetField,
+} from '@/domain/route-sheet/sheet-choices';
+import { useReview } from '@/screens/route-sheet-import/review-context';
+import { FIELD_LABELS } from '@/screens/route-sheet-import/review-messages';
+import { joinDetails } from '@/ui/format/phrases';
+import { SCREEN_GUTTER } from '@/ui/tokens';
+
+const SAMPLE_COUNT = 3;
+const MAX_SAMPLES_LENGTH = 44;
+
+function formatSamples({ sampleValues }: SheetColumn): string {
+  const samples = joinDetails(...[...new Set(sampleValues)].slice(0, SAMPLE_COUNT));
+  return shortenText(samples.replaceAll('\n', ' '), MAX_SAMPLES_LENGTH);
+}
+
+interface ColumnPickerProps {
+  field: SheetField;
+  onClose: () => void;
+}
+
+export function ColumnPicker({ field, onClose }: ColumnPickerProps): ReactElement {
+  const { review, store } = useReview();
+  const { columns, mapping, selection } = review.layout;
+  const selectedIndexes = mapping[field].map((column) => column.index);
+
+  function selectIndexes(indexes: readonly number[]): void {
+    store.updateChoices(assignColumns(selection.choices, field, indexes));
+  }
+
+  function toggleIndex(index: number): void {
+    const otherIndexes = selectedIndexes.filter((other) => other !== index);
+    selectIndexes(selectedIndexes.includes(index) ? otherIndexes : [...otherIndexes, index]);
+  }
+
+  if (!MULTI_COLUMN_FIELDS.includes(field)) {
+    return (
+      <ChoiceSheet<number | null>
+        title={`Column for ${FIELD_LABELS[field]}`}
+        choices={[
+          { value: null, title: 'None' },
+          ...columns.map((column) => ({
+            value: column.index,
+            title: column.title,
+            description: formatSamples(column),
+          })),
+        ]}
+        selectedValue={selectedIndexes[0] ?? null}
+        onSelect={(index) => selectIndexes(index === null ? [] : [index])}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={`Columns for ${FIELD_LABELS[field]}`}
+      subtitle="They are joined in the order that you tick them"
+      onClose={onClose}
+    >
+      {columns.map((column) => (
+        <Row key={column.index} style={styles.row}>
+          <CheckboxRow
+            label={column.title}
+            description={formatSamples(column)}
+            checked={selectedIndexes.includes(column.index)}
+            onPress={() => toggleIndex(column.index)}
+          >
+            <RowText title={column.title} description={formatSamples(column)} />
+          </CheckboxRow>
+        </Row>
+      ))}
+      <SheetBody>
+        <Button label="Done" onPress={onClose} />
+      </SheetBody>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingRight: SCREEN_GUTTER } });

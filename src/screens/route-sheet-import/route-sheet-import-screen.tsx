@@ -1,0 +1,110 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { SheetImportStore } from '@/application/route-sheet/sheet-import-store';
+import { Header } from '@/components/layout/header';
+import { Screen } from '@/components/layout/screen';
+import { LoadingState } from '@/components/loading-state';
+import { useConfirmation } from '@/components/overlays/confirmation';
+import { hasCorrections } from '@/domain/route-sheet/sheet-choices';
+import { useApplication } from '@/hooks/use-application';
+import { DISCARD_CONFIRMATION } from '@/screens/shared/forms/use-editor';
+import { formatDateTime } from '@/ui/format/dates';
+
+import { FlaggedRowsStep, type RowListKind } from './flagged-rows/flagged-rows-step';
+import { describeSheetError, type TitledMessage } from './refusal-messages';
+import { ReviewStep } from './review/review-step';
+import { ReviewContext } from './review-context';
+import { PasteStep } from './source/paste-step';
+import { SourceStep } from './source/source-step';
+import { useExclusiveRunner } from './use-exclusive-runner';
+
+/** The steps share one route, because none of them can be opened without the one before it. */
+export function RouteSheetImportScreen(): ReactElement {
+  const application = useApplication();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const runExclusively = useExclusiveRunner();
+  const [store] = useState(() => new SheetImportStore(application));
+  const { sheet, progress } = useStore(store.state);
+  // Null until the user chooses to paste.
+  const [pastedText, setPastedText] = useState<string | null>(null);
+  const [rowListKind, setRowListKind] = useState<RowListKind | null>(null);
+  const [refusal, setRefusal] = useState<TitledMessage | null>(null);
+  const isImportedRef = useRef(false);
+
+  function openSource(read: () => Promise<void>): void {
+    void runExclusively(() => {
+      setRefusal(null);
+      return read().catch((error: unknown) => setRefusal(describeSheetError(error)));
+    });
+  }
+
+  function changePastedText(text: string | null): void {
+    setRefusal(null);
+    setPastedText(text);
+  }
+
+  async function openPreviousStep(): Promise<void> {
+    if (rowListKind) {
+      setRowListKind(null);
+    } else if (sheet) {
+      const isDirty = hasCorrections(sheet.review.layout.selection);
+      if (!isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) store.closeSheet();
+    } else if (!pastedText?.trim() || (await requestConfirmation(DISCARD_CONFIRMATION))) {
+      changePastedText(null);
+    }
+  }
+
+  // Covers the header button, the Android back button and the iOS swipe.
+  usePreventRemove(sheet !== null || pastedText !== null, ({ data }) => {
+    if (isImportedRef.current) navigation.dispatch(data.action);
+    else void openPreviousStep();
+  });
+
+  function leaveScreen(navigate: () => void): void {
+    isImportedRef.current = true;
+    // The user may have left during a slow write.
+    if (navigation.isFocused()) navigate();
+  }
+
+  if (sheet) {
+    return (
+      <ReviewContext value={{ ...sheet, store }}>
+        {rowListKind ? (
+          <FlaggedRowsStep kind={rowListKind} onClose={() => setRowListKind(null)} />
+        ) : (
+          <ReviewStep onOpenRowList={setRowListKind} leaveScreen={leaveScreen} />
+        )}
+      </ReviewContext>
+    );
+  }
+  if (progress !== null) {
+    return (
+      <Screen header={<Header title="Import route sheet" />}>
+        <LoadingState label="Reading the route" progress={progress} />
+      </Screen>
+    );
+  }
+  if (pastedText !== null) {
+    const readPastedText = (): Promise<void> =>
+      store.openText(pastedText, `Route ${formatDateTime(application.services.getCurrentTime())}`);
+    return (
+      <PasteStep
+        text={pastedText}
+        refusal={refusal}
+        onChangeText={changePastedText}
+        onSubmit={() => openSource(readPastedText)}
+      />
+    );
+  }
+  return (
+    <SourceStep
+      refusal={refusal}
+      onChooseFile={() => openSource(() => store.openFile())}
+      onPaste={() => changePastedText('')}
+    />
+  );
+}
