@@ -5,6 +5,6 @@ module.exports = {
   platforms: [...productionConfig.platforms, 'web'],
   icon: '../assets/icon.png',
   android: { ...productionConfig.android, adaptiveIcon: undefined },
-  web: { output: 'single', favicon: '../assets/brand-mark.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/brand-mark.png') },
   experiments: { ...productionConfig.experiments, typedRoutes: false },
 };

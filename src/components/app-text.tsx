@@ -36,6 +36,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...typography,
-  base: { flexShrink: 1, fontVariant: ['tabular-nums'], textAlign: 'left' },
+  base: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'], textAlign: 'left' },
   centered: { textAlign: 'center' },
 });

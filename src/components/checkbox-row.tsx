@@ -8,6 +8,8 @@ import { spacing } from '@/ui/tokens';
 import { Touchable } from './touchable';
 
 const BOX_SIZE = 28;
+const MARKER_SLOT_WIDTH = BOX_SIZE + 2 * spacing.lg;
+const MIN_ROW_HEIGHT = 62;
 
 interface CheckboxRowProps {
   label: string;
@@ -59,14 +61,11 @@ export function CheckboxRow({
   );
 }
 
-const MARKER_SLOT_WIDTH = BOX_SIZE + 2 * spacing.lg;
-
 const styles = StyleSheet.create({
   container: { flex: 1 },
   markerSlot: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
+    height: MIN_ROW_HEIGHT,
     width: MARKER_SLOT_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
@@ -77,7 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 62,
+    minHeight: MIN_ROW_HEIGHT,
     paddingLeft: MARKER_SLOT_WIDTH,
     paddingVertical: 10,
   },

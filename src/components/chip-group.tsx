@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Chip } from './chip';
 import { Row } from './stack';
@@ -19,17 +20,20 @@ export function ChipGroup<Value extends string>({
   selectedValue,
   onSelect,
 }: ChipGroupProps<Value>): ReactElement {
+  // An even count makes two columns, so that no chip is alone in its row.
+  const minWidth = values.length % 2 === 0 ? '45%' : '25%';
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {values.map((value) => (
-        <Chip
-          key={value}
-          role="radio"
-          size="large"
-          label={getLabel(value)}
-          checked={value === selectedValue}
-          onPress={() => onSelect(value)}
-        />
+        <View key={value} style={{ flexGrow: 1, minWidth }}>
+          <Chip
+            role="radio"
+            size="large"
+            label={getLabel(value)}
+            checked={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
+        </View>
       ))}
     </Row>
   );

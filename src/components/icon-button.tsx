@@ -34,4 +34,7 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({ button: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  // In a tall row the button stays beside the first lines.
+  button: { alignItems: 'center', justifyContent: 'center', maxHeight: 62 },
+});

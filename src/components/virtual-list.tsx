@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import { useListPadding } from './layout/scroll-content';
 
@@ -20,6 +21,7 @@ export function VirtualList<Row>({
   const listPadding = useListPadding();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
@@ -27,4 +29,19 @@ export function VirtualList<Row>({
       {...listProps}
     />
   );
+}
+
+/**
+ * Passes a layout event to the cell's current handler only. FlashList throws when a late event
+ * carries the index of a row that a search has since removed.
+ */
+function ListCell({ onLayout, ...viewProps }: ViewProps): ReactElement {
+  const onLayoutRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...viewProps} onLayout={(event) => onLayoutRef.current?.(event)} />;
 }

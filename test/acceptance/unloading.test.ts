@@ -11,7 +11,7 @@ it('unloads every item of a stop that is ticked in per-stop mode', async () => {
   await pressControl('checkbox', 'Corner Bakery');
 
   for (const itemName of ['Egg trays × 4', 'Butter × 3', 'Flour sacks × 3']) {
-    expect(getControl('checkbox', itemName)).toBeChecked();
+    expect(getControl('button', itemName)).toHaveTextContent(/· unloaded ·/);
   }
   expect(screen.getByText('3 of 14 unloaded')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -22,6 +22,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Set to false while closing would discard input. */
   closesOnSwipe?: boolean;
+  /** `children` is a list of fixed height that scrolls by itself. */
+  hasOwnScroll?: boolean;
   children: ReactNode;
 }
 
@@ -31,10 +33,26 @@ export function Sheet({
   subtitle,
   onClose,
   closesOnSwipe = true,
+  hasOwnScroll = false,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const header = (
+    <Row style={styles.header}>
+      <Column fill>
+        <AppText role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="detail" color="textLow" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      <IconButton icon={X} label="Close" onPress={onClose} />
+    </Row>
+  );
   return (
     <Overlay label={title} onRequestClose={onClose}>
       <Backdrop onPress={onClose} />
@@ -48,30 +66,26 @@ export function Sheet({
             animationConfigs={ANIMATION_CONFIG}
             backgroundComponent={null}
             handleComponent={SheetHandle}
+            enableContentPanningGesture={!hasOwnScroll}
             enableOverDrag={false}
             enablePanDownToClose={closesOnSwipe}
             onClose={onClose}
             style={styles.sheet}
           >
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-            >
-              <Row style={styles.header}>
-                <Column fill>
-                  <AppText role="heading" variant="title" numberOfLines={2}>
-                    {title}
-                  </AppText>
-                  {subtitle !== undefined && (
-                    <AppText variant="detail" color="textLow" numberOfLines={3}>
-                      {subtitle}
-                    </AppText>
-                  )}
-                </Column>
-                <IconButton icon={X} label="Close" onPress={onClose} />
-              </Row>
-              {children}
-            </BottomSheetScrollView>
+            {hasOwnScroll ? (
+              <BottomSheetView>
+                {header}
+                {children}
+              </BottomSheetView>
+            ) : (
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+              >
+                {header}
+                {children}
+              </BottomSheetScrollView>
+            )}
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
@@ -109,6 +123,6 @@ const useStyles = createStyleHook((palette) => ({
   },
   handleArea: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   handle: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: palette.outline },
-  header: { paddingLeft: SCREEN_GUTTER, paddingRight: spacing.xs, paddingBottom: spacing.sm },
+  header: { paddingLeft: SCREEN_GUTTER, paddingRight: spacing.xs, paddingBottom: spacing.md },
   body: { gap: spacing.lg, paddingHorizontal: SCREEN_GUTTER },
 }));

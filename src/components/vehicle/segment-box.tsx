@@ -7,7 +7,7 @@ import type { Rectangle } from '@/ui/vehicle/vehicle-geometry';
 const FONT_SIZE = 14;
 
 interface SegmentBoxProps extends Rectangle {
-  stopPosition: number;
+  label: string | number;
   /** Null draws a dashed outline, for cargo that is not in the vehicle. */
   fillColor: string | null;
   labelColor: string;
@@ -19,7 +19,7 @@ export function SegmentBox({
   y,
   width,
   height,
-  stopPosition,
+  label,
   fillColor,
   labelColor,
 }: SegmentBoxProps): ReactElement {
@@ -43,7 +43,7 @@ export function SegmentBox({
         fontSize={FONT_SIZE}
         textAnchor="middle"
       >
-        {stopPosition}
+        {label}
       </SvgText>
     </G>
   );

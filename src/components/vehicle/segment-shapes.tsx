@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { usePalette } from '@/ui/theme';
-import type { SegmentShape } from '@/ui/vehicle/segment-layout';
+import { layOutRangeLabels, type SegmentShape } from '@/ui/vehicle/segment-layout';
 
 import { SegmentBox } from './segment-box';
 import { SEGMENT_COLORS } from './segment-colors';
@@ -32,12 +32,21 @@ export function SegmentShapes({ shapes }: { shapes: readonly SegmentShape[] }): 
             <SegmentBox
               key={index}
               {...bounds}
-              stopPosition={segment.stop.position}
+              label={segment.stop.position}
               fillColor={fill && palette[fill]}
               labelColor={palette[label]}
             />
           );
         })}
+      {layOutRangeLabels(shapes).map(({ text, bounds }) => (
+        <SegmentBox
+          key={bounds.x}
+          {...bounds}
+          label={text}
+          fillColor={palette.panel}
+          labelColor={palette.panelCaption}
+        />
+      ))}
     </G>
   );
 }

@@ -29,7 +29,7 @@ export function VehicleIllustration(): ReactElement {
           {...cargoArea}
           x={cargoArea.x + index * slotWidth + 1}
           width={slotWidth - 4}
-          stopPosition={stopPosition}
+          label={stopPosition}
           fillColor={index === 0 ? palette.panelSegment : null}
           labelColor={index === 0 ? palette.onPanel : palette.textLow}
         />

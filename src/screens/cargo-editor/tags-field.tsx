@@ -55,6 +55,6 @@ export function TagsField({ control }: { control: CargoControl }): ReactElement 
 
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  tag: { maxWidth: '100%', paddingLeft: spacing.sm },
+  tag: { maxWidth: '97%', paddingLeft: spacing.sm },
   input: { minWidth: 110 },
 });

@@ -1,4 +1,6 @@
+import Check from 'lucide-react-native/icons/check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Package from 'lucide-react-native/icons/package';
 import PackageX from 'lucide-react-native/icons/package-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
@@ -24,8 +26,8 @@ interface ChecklistItemRowProps extends Pick<
   details: string;
   problem: string | null;
   checked: boolean;
-  /** An unavailable row cannot be ticked; pressing it opens its menu. */
-  isUnavailable: boolean;
+  /** Pressing a row that is not a checkbox opens its menu. A status row is ticked with its stop. */
+  variant: 'checkbox' | 'status' | 'unavailable';
   onToggle: (item: CargoItem) => void;
   onOpenMenu: (item: CargoItem) => void;
 }
@@ -36,24 +38,34 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
   details,
   problem,
   checked,
-  isUnavailable,
+  variant,
   onToggle,
   onOpenMenu,
   ...cardProps
 }: ChecklistItemRowProps): ReactElement {
   const title = formatItemTitle(item);
+  const markers = {
+    checkbox: undefined,
+    status: (
+      <Icon source={checked ? Check : Package} color={checked ? 'success' : 'textLow'} size={20} />
+    ),
+    unavailable: <Icon source={PackageX} color="warning" size={26} />,
+  };
   return (
     <CardRow {...cardProps} style={styles.row}>
       <CheckboxRow
         label={title}
         description={joinDetails(details, item.fragile && 'fragile', problem)}
         checked={checked}
-        marker={isUnavailable ? <Icon source={PackageX} color="warning" size={26} /> : undefined}
-        onPress={() => (isUnavailable ? onOpenMenu(item) : onToggle(item))}
+        marker={markers[variant]}
+        onPress={() => (variant === 'checkbox' ? onToggle(item) : onOpenMenu(item))}
       >
         <Column fill>
           <Row wrap style={styles.title}>
-            <AppText variant="label" color={checked || isUnavailable ? 'textLow' : 'textHigh'}>
+            <AppText
+              variant="label"
+              color={checked || variant === 'unavailable' ? 'textLow' : 'textHigh'}
+            >
               {title}
             </AppText>
             {item.fragile && <FragileBadge />}

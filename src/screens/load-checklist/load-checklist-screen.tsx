@@ -106,7 +106,7 @@ export function LoadChecklistScreen(): ReactElement {
                 )}
                 problem={isNotLoaded(item) ? formatItemProblem(item) : null}
                 checked={item.loaded}
-                isUnavailable={isNotLoaded(item)}
+                variant={isNotLoaded(item) ? 'unavailable' : 'checkbox'}
                 highlighted={item === nextEntry?.item}
                 isFirst={index === 0}
                 isLast={index === entries.length - 1}

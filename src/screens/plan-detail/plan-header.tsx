@@ -15,21 +15,26 @@ import { formatWeight } from '@/ui/format/measures';
 import { formatCount, joinDetails } from '@/ui/format/phrases';
 import { useWindowLayout } from '@/ui/window-layout';
 
+/** A longer subtitle would be cut off inside the weight, so it leaves the vehicle out. */
+const MAX_PHONE_SUBTITLE_LENGTH = 28;
+
 export function PlanHeader(): ReactElement {
   const { plan, stops, cargo } = usePlan();
   const unitSystem = useSetting('unitSystem');
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isWide } = useWindowLayout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const totals = joinDetails(
+    formatCount(stops.length, 'stop'),
+    formatWeight(sumWeightKg(cargo), unitSystem),
+  );
+  const fullSubtitle = joinDetails(plan.archived ? 'Archived' : plan.vehicle, totals);
+  const fitsHeader = !isNarrow && fullSubtitle.length <= MAX_PHONE_SUBTITLE_LENGTH;
   return (
     <>
       <Header
         title={plan.name}
-        subtitle={joinDetails(
-          plan.archived && 'Archived',
-          !isNarrow && plan.vehicle,
-          formatCount(stops.length, 'stop'),
-          formatWeight(sumWeightKg(cargo), unitSystem),
-        )}
+        subtitle={isWide || fitsHeader ? fullSubtitle : totals}
         actions={
           <>
             <Chip

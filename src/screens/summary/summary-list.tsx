@@ -1,12 +1,15 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { CardRow } from '@/components/card';
+import { IconText } from '@/components/icon-text';
 import { CenteredColumn } from '@/components/layout/scroll-content';
 import { StopNumber } from '@/components/markers';
-import { rowStyles, RowText } from '@/components/menu-row';
+import { rowStyles } from '@/components/menu-row';
 import { SectionHeader } from '@/components/section-header';
+import { Column } from '@/components/stack';
 import { VirtualList } from '@/components/virtual-list';
 import type { SequenceEntry } from '@/domain/loading-sequence';
 import type { CargoItem } from '@/domain/model';
@@ -59,16 +62,17 @@ export function SummaryList({ entries, sections, header }: SummaryListProps): Re
     }
     const { item, stop } = row.entry;
     const line = { ...item, quantity: row.quantity };
+    const problem = formatItemProblem(item);
     return (
       <CardRow accessible isFirst={row.isFirst} isLast={row.isLast} style={rowStyles.row}>
         <StopNumber value={stop.position} />
-        <RowText
-          title={formatItemTitle(line)}
-          description={joinDetails(stop.name, formatItemProblem(item))}
-        />
-        <AppText variant="detailStrong" color="textMedium">
-          {formatLineWeight(line, unitSystem)}
-        </AppText>
+        <Column fill>
+          <AppText variant="label">{formatItemTitle(line)}</AppText>
+          <AppText variant="detail" color="textLow">
+            {joinDetails(stop.name, formatLineWeight(line, unitSystem))}
+          </AppText>
+          {problem !== null && <IconText icon={TriangleAlert} color="warning" text={problem} />}
+        </Column>
       </CardRow>
     );
   }

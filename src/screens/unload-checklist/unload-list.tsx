@@ -37,6 +37,8 @@ export function UnloadList({
   const [menuItem, setMenuItem] = useState<CargoItem | null>(null);
   const [menuStop, setMenuStop] = useState<Stop | null>(null);
 
+  const itemVariant = checklistMode === 'item' ? 'checkbox' : 'status';
+
   // A stop stays as it is when a tick finishes it, so that no row moves under the finger.
   function handleToggleItem(item: CargoItem): void {
     onSetExpanded(item.stopId, true);
@@ -71,7 +73,7 @@ export function UnloadList({
         details={describeEntry(row.entry, unitSystem)}
         problem={formatItemProblem(item)}
         checked={item.unloaded}
-        isUnavailable={!isDeliverable(item)}
+        variant={isDeliverable(item) ? itemVariant : 'unavailable'}
         emphasized={stop === nextStop}
         isLast={row.isLast}
         onToggle={handleToggleItem}

@@ -44,7 +44,7 @@ export function describeEntry(
   const location = depth === 0 ? 'at the door' : `behind ${formatCount(depth, 'item')}`;
   return joinDetails(
     `No. ${loadNumber}`,
-    countPiecesOnBoard(item) > 0 && location,
+    countPiecesOnBoard(item) > 0 ? location : item.unloaded && 'unloaded',
     item.unitWeightKg !== null && formatLineWeight(item, unitSystem),
   );
 }

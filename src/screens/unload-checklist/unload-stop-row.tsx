@@ -35,7 +35,7 @@ interface UnloadStopRowProps extends StopStatus {
 export const UnloadStopRow = memo(function UnloadStopRow(props: UnloadStopRowProps): ReactElement {
   const { stop, statusText, warning, cargoState, isNext, isExpanded, onSetExpanded } = props;
   const isCheckbox = props.isCheckbox && cargoState !== 'undeliverable';
-  const maxLineCount = isExpanded || isNext ? undefined : 2;
+  const maxLineCount = isExpanded || cargoState === 'none' ? undefined : 2;
   return (
     <CardRow
       isFirst
@@ -61,10 +61,10 @@ export const UnloadStopRow = memo(function UnloadStopRow(props: UnloadStopRowPro
       >
         <Column fill style={[styles.text, cargoState === 'none' && styles.textWithoutButton]}>
           <Row wrap style={styles.title}>
-            <AppText variant="label">
-              {isCheckbox && `${stop.position}. `}
-              {stop.name}
-            </AppText>
+            <Row style={styles.name}>
+              {isCheckbox && <StopNumber small value={stop.position} highlighted={isNext} />}
+              <AppText variant="heading">{stop.name}</AppText>
+            </Row>
             {isNext && <Badge tone="info" label="Next stop" />}
           </Row>
           {stop.address ? (
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   spaced: { marginTop: 10 },
   text: { gap: 1 },
+  name: { maxWidth: '100%' },
   textWithoutButton: { paddingRight: spacing.lg },
   // As tall as the badge, so that the row keeps its height when the badge moves on.
   title: { justifyContent: 'space-between', rowGap: 0, minHeight: 22 },

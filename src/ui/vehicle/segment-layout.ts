@@ -1,3 +1,5 @@
+import { takeRightWhile, takeWhile } from 'es-toolkit/array';
+
 import type { VehicleSegment } from '@/domain/vehicle-segments';
 
 import type { Rectangle } from './vehicle-geometry';
@@ -38,6 +40,29 @@ export function layOutSegments(
     const bounds = { ...area, x: slotX + gap / 2, width: slotWidth - gap };
     slotX += slotWidth;
     return { segment, bounds, hasLabel: slotWidth >= minSlotWidth };
+  });
+}
+
+export interface RangeLabel {
+  text: string;
+  bounds: Rectangle;
+}
+
+/** Labels the thin bars on each side of the labelled segments with their first and last stop. */
+export function layOutRangeLabels(shapes: readonly SegmentShape[]): RangeLabel[] {
+  const isBar = (shape: SegmentShape): boolean => !shape.hasLabel;
+  return [takeWhile(shapes, isBar), takeRightWhile(shapes, isBar)].flatMap((bars) => {
+    const [first, last] = [bars[0], bars.at(-1)];
+    if (!first || !last) return [];
+    const text = `${first.segment.stop.position}…${last.segment.stop.position}`;
+    const width = (text.length + 1) * DIGIT_WIDTH + LABEL_PADDING;
+    const spareWidth = last.bounds.x + last.bounds.width - first.bounds.x - width;
+    if (spareWidth < LABEL_PADDING) return [];
+    const { x, y, height } = first.bounds;
+    return {
+      text,
+      bounds: { x: x + spareWidth / 2, y: y + height / 4, width, height: height / 2 },
+    };
   });
 }
 
