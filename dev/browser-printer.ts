@@ -1,6 +1,19 @@
+import { Asset } from 'expo-asset';
+
 import type { PrintDocument, PrintService } from '@/application/print-service';
 
 const FRAME_ID = 'print-frame';
+
+async function readFont(assetId: number): Promise<string> {
+  const response = await fetch(Asset.fromModule(assetId).uri);
+  const blob = await response.blob();
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
 
 function printInFrame({ html }: PrintDocument): Promise<void> {
   document.getElementById(FRAME_ID)?.remove();
@@ -18,4 +31,9 @@ function printInFrame({ html }: PrintDocument): Promise<void> {
 }
 
 /** The browser's print dialog also saves a PDF, so it stands in for both actions. */
-export const browserPrinter: PrintService = { printDocument: printInFrame, sharePdf: printInFrame };
+export const browserPrinter: PrintService = {
+  pixelsPerInch: 96,
+  readFont,
+  printDocument: printInFrame,
+  sharePdf: printInFrame,
+};
