@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { serializeBackup } from '@/application/backup/serialize-backup';
 import type { PrintDocument } from '@/application/print-service';
@@ -7,6 +7,7 @@ import { buildFileName } from '@/domain/file-name';
 import type { PlanRecord } from '@/domain/model';
 import { useApplication } from '@/hooks/use-application';
 import { useSetting } from '@/hooks/use-setting';
+import { useExclusiveRunner } from '@/screens/route-sheet-import/use-exclusive-runner';
 import { renderDeliverySheet } from '@/ui/documents/delivery-sheet';
 import { renderLoadSheet } from '@/ui/documents/load-sheet';
 import { DEVICE_PAPER } from '@/ui/documents/paper';
@@ -33,19 +34,19 @@ export function useShareActions(record: PlanRecord): ShareActions {
   const unitSystem = useSetting('unitSystem');
   const showSnackbar = useSnackbar();
   const [isBusy, setIsBusy] = useState(false);
-  // A second tap can arrive before `isBusy` has disabled the buttons.
-  const isBusyRef = useRef(false);
+  const runExclusively = useExclusiveRunner();
 
-  async function runAction(failureText: string, action: () => Promise<void>): Promise<void> {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
-    setIsBusy(true);
-    showSnackbar(null);
-    await action().catch((error: unknown) =>
-      showSnackbar({ text: failureText, detail: describeDeviceError(error), isError: true }),
-    );
-    isBusyRef.current = false;
-    setIsBusy(false);
+  function runAction(failureText: string, action: () => Promise<void>): Promise<void> {
+    return runExclusively(async () => {
+      setIsBusy(true);
+      showSnackbar(null);
+      try {
+        await action();
+      } catch (error) {
+        showSnackbar({ text: failureText, detail: describeDeviceError(error), isError: true });
+      }
+      setIsBusy(false);
+    });
   }
 
   async function buildSheet(kind: SheetKind): Promise<PrintDocument> {

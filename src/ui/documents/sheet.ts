@@ -47,6 +47,7 @@ function renderPages(content: SheetContent, { paper, printedAt }: SheetOptions):
   );
   const laterHeader = buildLaterPageHeader(content, printedAt);
 
+  // The footer is equally tall whatever its page number.
   function calculateRowsHeight(header: Block): number {
     const frame = buildStack([header, tableHeader, buildPageFooter(1, 1)], SECTION_GAP);
     return height - frame.estimateHeight(width);

@@ -34,6 +34,7 @@ function buildTableRow(cells: TableCells): Block {
     { content: cells.cargo },
     { content: cells.quantity, width: 38, align: 'right' },
     { content: cells.weight, width: 70, align: 'right' },
+    // Doubles the gap between a right-aligned and a left-aligned column.
     { content: null, width: 0 },
     { content: cells.handling, width: HANDLING_WIDTH },
     { content: cells.context, width: CONTEXT_WIDTH },

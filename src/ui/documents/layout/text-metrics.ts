@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 
 /** Advance widths in em of Archivo and its fallback fonts, rounded up. The first match applies. */
@@ -15,9 +16,10 @@ const DEFAULT_WIDTH_EM = 1.4;
 /** A word with the space or hyphen after which a line may break. */
 const UNBROKEN_RUN = /[^ -]*[ -]|[^ -]+/g;
 
-function getCharacterWidthEm(character: string): number {
-  return CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_WIDTH_EM;
-}
+const getCharacterWidthEm = memoize(
+  (character: string): number =>
+    CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_WIDTH_EM,
+);
 
 export function estimateTextWidth(text: string, fontSize: number): number {
   return sumBy([...text], getCharacterWidthEm) * fontSize;
