@@ -30,7 +30,7 @@ const LAYOUT_PLANS = {
   '500 items': largestPlan,
   'the longest texts': longestTextPlan,
   'capital letters': buildPhrasePlan('WAREHOUSE GOODS DOCK-04 MWQ0099887766554433 '),
-  'Cyrillic text': buildPhrasePlan('ЖЁЛТЫЕ ЯЩИКИ на шоссе '),
+  'Cyrillic text': buildPhrasePlan('ЖЁЛТЫЕ ящики между шкафами '),
   'right-to-left text': buildPhrasePlan('רחוב הנמל 3 شارع الميناء '),
   'CJK text': buildPhrasePlan('東京商店の倉庫、裏口へ。'),
   emoji: buildPhrasePlan('🍵📦🚚'),

@@ -8,6 +8,9 @@ const CHARACTER_WIDTHS: [pattern: RegExp, widthEm: number][] = [
   [/[mwMW@%æœÆŒ]/, 1.2],
   [/[a-z\dà-ÿ]/, 0.61],
   [/[!-ž]/, 0.8],
+  // Lower case in other alphabets, then Hebrew and Arabic. Few of their letters are wider.
+  [/\p{Ll}/u, 0.75],
+  [/[\u0590-\u06ff]/, 0.7],
   [/\p{L}/u, 1.1],
 ];
 /** Emoji and other symbols. */
