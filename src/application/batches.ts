@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 
 /** The number of plans to validate, copy or serialize between two yields. */
-export const PLAN_BATCH_SIZE = 10;
+const PLAN_BATCH_SIZE = 10;
 
 /** Receives the completed fraction of a long operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
@@ -35,17 +35,16 @@ export function scaleProgress(
   return (fraction) => onProgress?.(start * (1 - fraction) + end * fraction);
 }
 
-/** Works like `values.map(mapValue)`, but yields between batches. */
-export async function mapInBatches<Value, Result>(
-  values: readonly Value[],
-  batchSize: number,
-  mapValue: (value: Value, index: number) => Result,
+/** Works like `plans.map(mapPlan)`, but yields between batches. */
+export async function mapPlans<Input, Output>(
+  plans: readonly Input[],
+  mapPlan: (plan: Input, index: number) => Output,
   onProgress?: ProgressListener,
-): Promise<Result[]> {
-  const results: Result[] = [];
-  const mapBatch = (batch: Value[]): void => {
-    for (const value of batch) results.push(mapValue(value, results.length));
+): Promise<Output[]> {
+  const results: Output[] = [];
+  const mapBatch = (batch: Input[]): void => {
+    for (const plan of batch) results.push(mapPlan(plan, results.length));
   };
-  await processInBatches(values, batchSize, mapBatch, onProgress);
+  await processInBatches(plans, PLAN_BATCH_SIZE, mapBatch, onProgress);
   return results;
 }

@@ -38,6 +38,7 @@ export function applyStateChanges(
     next.summaries.delete(planId);
     next.records.delete(planId);
   }
+  for (const planId of deletedIds) next.unreadableIds.delete(planId);
   for (const record of updatedRecords) {
     next.summaries.set(record.plan.id, summarizePlan(record));
     next.records.set(record.plan.id, record);

@@ -1,13 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/database/key-value-storage';
-import { PlanRepository } from '@/database/plan-repository';
+import { PlanRepository, serializeRecord } from '@/database/plan-repository';
 import type { EditContext, PlanChange, PlanEdit, PlanRecord } from '@/domain/model';
 import { getSearchText } from '@/domain/plan-search';
 import { summarizePlan } from '@/domain/plan-summary';
 import { validatePlanRecord } from '@/domain/plan-validation';
 
-import { processInBatches, yieldToEventLoop, type ProgressListener } from './batches';
+import {
+  mapPlans,
+  processInBatches,
+  scaleProgress,
+  yieldToEventLoop,
+  type ProgressListener,
+} from './batches';
 import {
   applyStateChanges,
   EMPTY_COLLECTIONS,
@@ -32,6 +38,8 @@ export class PlanStore {
   private readonly enqueueTask: TaskQueue = createTaskQueue();
   /** The records as storage holds them, without pending edits. */
   private readonly savedRecords = new Map<string, PlanRecord>();
+  /** The result of the last edit of each plan that has a pending write. */
+  private readonly latestDrafts = new Map<string, PlanRecord>();
 
   constructor(services: Database & EditContext) {
     this.services = services;
@@ -85,11 +93,15 @@ export class PlanStore {
 
   /** Returns the ids of all stored plans, readable or not, once the pending writes are done. */
   listPlanIds(): Promise<readonly string[]> {
-    return this.enqueueTask(async () => this.repository.planIds);
+    return this.enqueueTask(async () => {
+      this.assertOpen();
+      return this.repository.planIds;
+    });
   }
 
   addPlan(record: PlanRecord): Promise<void> {
     return this.enqueueTask(async () => {
+      this.assertOpen();
       const validRecord = validatePlanRecord(record);
       await this.saveRecord(validRecord);
       this.publishChanges({ updatedRecords: [validRecord] });
@@ -105,12 +117,13 @@ export class PlanStore {
     const base = requireRecord(this.state.getState().records, planId);
     const draft = this.applyEdit(base, edit);
     if (draft === base) return { before: base, after: base };
+    this.latestDrafts.set(planId, draft);
     this.publishChanges({ updatedRecords: [draft] });
 
     return this.enqueueTask(async () => {
       try {
         const before = requireRecord(this.savedRecords, planId);
-        // `base` differs from the saved record when a write ahead of this one failed.
+        // `base` differs from the saved record after an import or a failed write ahead of this one.
         const after = before === base ? draft : this.applyEdit(before, edit);
         await this.saveRecord(after);
         return { before, after };
@@ -134,13 +147,21 @@ export class PlanStore {
    */
   async importPlans(
     records: readonly PlanRecord[],
-    { replaceAll }: { replaceAll: boolean },
+    { replaceAll, onProgress }: { replaceAll: boolean; onProgress?: ProgressListener },
   ): Promise<void> {
     await this.loadAllPlans();
+    const validRecords = await mapPlans(
+      records,
+      validatePlanRecord,
+      scaleProgress(onProgress, 0, 0.6),
+    );
+    const serializedRecords = await mapPlans(
+      validRecords,
+      serializeRecord,
+      scaleProgress(onProgress, 0.6, 0.9),
+    );
     await this.enqueueTask(async () => {
-      const validRecords = records.map(validatePlanRecord);
-      const unreadableIds = [...this.state.getState().unreadableIds];
-      await this.repository.writeBatch({ records: validRecords, replaceAll, unreadableIds });
+      await this.repository.writeRecords(serializedRecords, replaceAll);
       if (replaceAll) this.savedRecords.clear();
       for (const record of validRecords) this.savedRecords.set(record.plan.id, record);
       this.state.setState((state) =>
@@ -148,6 +169,11 @@ export class PlanStore {
       );
     });
     await this.refreshSummaryCache();
+  }
+
+  /** Without the stored ids, a write could overwrite a plan and an export would omit them all. */
+  private assertOpen(): void {
+    if (!this.repository.isOpen) throw new Error('The plan repository is not open');
   }
 
   private applyEdit(record: PlanRecord, edit: PlanEdit): PlanRecord {
@@ -164,9 +190,11 @@ export class PlanStore {
 
   /** Publishes the saved record in place of `draft`, unless a later edit is still pending. */
   private replaceDraft(draft: PlanRecord): void {
-    const savedRecord = this.savedRecords.get(draft.plan.id);
-    const isLatestDraft = this.state.getState().records.get(draft.plan.id) === draft;
-    if (isLatestDraft && savedRecord && savedRecord !== draft) {
+    const planId = draft.plan.id;
+    if (this.latestDrafts.get(planId) !== draft) return;
+    this.latestDrafts.delete(planId);
+    const savedRecord = this.savedRecords.get(planId);
+    if (savedRecord && savedRecord !== this.state.getState().records.get(planId)) {
       this.publishChanges({ updatedRecords: [savedRecord] });
     }
   }
@@ -179,20 +207,22 @@ export class PlanStore {
   private async readBatch(planIds: readonly string[]): Promise<void> {
     const updatedRecords: PlanRecord[] = [];
     const unreadableIds: string[] = [];
-    for (const planId of planIds) {
-      // A task ahead in the queue may have read or deleted the plan.
-      if (this.savedRecords.has(planId) || !this.repository.planIds.includes(planId)) continue;
-      const record = await this.repository.readRecord(planId);
-      if (record) {
-        // Warms the search cache, so that the first typed character does not fold every plan.
-        getSearchText(record);
-        this.savedRecords.set(planId, record);
-        updatedRecords.push(record);
-      } else {
+    const deletedIds: string[] = [];
+    // A task ahead in the queue may have read a plan already.
+    for (const planId of planIds.filter((id) => !this.savedRecords.has(id))) {
+      const result = await this.repository.readRecord(planId);
+      if (result === 'unreadable') {
         unreadableIds.push(planId);
+      } else if (result === 'missing') {
+        deletedIds.push(planId);
+      } else {
+        // Warms the search cache, so that the first typed character does not fold every plan.
+        getSearchText(result);
+        this.savedRecords.set(planId, result);
+        updatedRecords.push(result);
       }
     }
-    this.publishChanges({ updatedRecords, unreadableIds });
+    this.publishChanges({ updatedRecords, unreadableIds, deletedIds });
   }
 
   private refreshSummaryCache(): Promise<void> {

@@ -18,16 +18,6 @@ const journalSchema = v.object({
  */
 export type Journal = v.InferOutput<typeof journalSchema>;
 
-/** Copies each record to its own key, because one value for all could pass the size limit. */
-export async function writeSnapshots(
-  storage: KeyValueStorage,
-  planIds: readonly string[],
-): Promise<void> {
-  for (const planId of planIds) {
-    await copyValue(storage, PLAN_PREFIX + planId, SNAPSHOT_PREFIX + planId);
-  }
-}
-
 export function writeJournal(storage: KeyValueStorage, journal: Journal): Promise<void> {
   return storage.set(JOURNAL_KEY, serializeValue(journal));
 }
@@ -36,13 +26,18 @@ export async function applyJournal(storage: KeyValueStorage, journal: Journal): 
   // Removal comes first, because it frees the space that the other steps may need.
   await storage.multiRemove(journal.removedIds.map((planId) => PLAN_PREFIX + planId));
   for (const planId of journal.restoredIds) {
-    await copyValue(storage, SNAPSHOT_PREFIX + planId, PLAN_PREFIX + planId);
+    const snapshot = await storage.get(SNAPSHOT_PREFIX + planId);
+    // A snapshot is absent when an interrupted attempt has restored it already.
+    if (snapshot === null) continue;
+    await storage.set(PLAN_PREFIX + planId, snapshot);
   }
   await storage.set(PLAN_INDEX_KEY, serializeValue(journal.planIndex));
-  await storage.remove(JOURNAL_KEY);
+  await discardJournal(storage);
 }
 
-export async function removeSnapshots(storage: KeyValueStorage): Promise<void> {
+/** Removes the journal, and only then the snapshots that it refers to. */
+export async function discardJournal(storage: KeyValueStorage): Promise<void> {
+  await storage.remove(JOURNAL_KEY);
   const keys = await storage.getAllKeys();
   await storage.multiRemove(keys.filter((key) => key.startsWith(SNAPSHOT_PREFIX)));
 }
@@ -55,16 +50,6 @@ export async function recoverStorage(storage: KeyValueStorage): Promise<readonly
   const storedJournalSchema = v.pipe(v.string(), v.parseJson(), journalSchema);
   const result = v.safeParse(storedJournalSchema, await storage.get(JOURNAL_KEY));
   if (result.success) await applyJournal(storage, result.output);
-  else await storage.remove(JOURNAL_KEY);
-  await removeSnapshots(storage);
+  else await discardJournal(storage);
   return storage.getAllKeys();
-}
-
-async function copyValue(
-  storage: KeyValueStorage,
-  sourceKey: string,
-  targetKey: string,
-): Promise<void> {
-  const value = await storage.get(sourceKey);
-  if (value !== null) await storage.set(targetKey, value);
 }

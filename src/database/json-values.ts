@@ -3,8 +3,14 @@ import { AppError } from '@/domain/app-error';
 import type { Database } from './key-value-storage';
 
 /** Android writes a larger value but cannot read it back: a row must fit a 2 MiB cursor window. */
-export const MAX_VALUE_BYTES = 2_000_000;
+const MAX_VALUE_BYTES = 2_000_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+/**
+ * From this length, iOS keeps a value in a file of its own and replaces it atomically. When a value
+ * becomes shorter, iOS deletes that file before it stores the new value, and a kill loses both.
+ */
+const MIN_VALUE_LENGTH = 1025;
 
 export function fitsValueLimit(json: string): boolean {
   if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return true;
@@ -17,7 +23,7 @@ export function serializeValue(value: unknown): string {
   if (!fitsValueLimit(json)) {
     throw new AppError('value-too-large', `The value exceeds MAX_VALUE_BYTES=${MAX_VALUE_BYTES}`);
   }
-  return json;
+  return json.padEnd(MIN_VALUE_LENGTH);
 }
 
 /** Returns null when `key` is absent, the read fails, or the value is rejected by `parseValue`. */

@@ -1,29 +1,20 @@
-import { difference, intersection, union } from 'es-toolkit/array';
+import { intersection, union, without } from 'es-toolkit/array';
 import * as v from 'valibot';
 
 import type { PlanRecord } from '@/domain/model';
 import type { PlanSummary } from '@/domain/plan-summary';
 import { parsePlanRecord } from '@/domain/plan-validation';
 
-import {
-  applyJournal,
-  recoverStorage,
-  removeSnapshots,
-  writeJournal,
-  writeSnapshots,
-  type Journal,
-} from './journal';
+import { BatchWriter, type SerializedRecord } from './batch-writer';
+import { recoverStorage } from './journal';
 import { readValue, serializeValue } from './json-values';
-import type { Database, StorageEntry } from './key-value-storage';
+import type { Database } from './key-value-storage';
 import { extractPlanIds, PLAN_INDEX_KEY, PLAN_PREFIX } from './storage-keys';
 import { SummaryCache } from './summary-cache';
 
-export interface BatchWrite {
-  records: readonly PlanRecord[];
-  /** Removes every plan that is not in `records`. */
-  replaceAll: boolean;
-  /** Plans that get no snapshot, because their stored value cannot be read. */
-  unreadableIds: readonly string[];
+/** Throws when the record could not be read back. */
+export function serializeRecord(record: PlanRecord): SerializedRecord {
+  return { planId: record.plan.id, json: serializeValue(record) };
 }
 
 /**
@@ -33,14 +24,21 @@ export interface BatchWrite {
 export class PlanRepository {
   /** Every stored plan, readable or not, in index order. */
   planIds: readonly string[] = [];
+  /** False until `open` has read `planIds`. */
+  isOpen = false;
 
   private readonly database: Database;
   private readonly summaryCache: SummaryCache;
-  private pendingJournal: Journal | null = null;
+  private readonly batchWriter: BatchWriter;
+  /** Plans whose last read failed in storage, as opposed to in validation. */
+  private readonly inaccessibleIds = new Set<string>();
+  /** Plans whose last write failed. It may have taken effect, so their summary is unknown. */
+  private readonly unconfirmedIds = new Set<string>();
 
   constructor(database: Database) {
     this.database = database;
     this.summaryCache = new SummaryCache(database);
+    this.batchWriter = new BatchWriter(database);
   }
 
   /** Recovers from an interrupted write, reads `planIds` and returns their cached summaries. */
@@ -49,38 +47,48 @@ export class PlanRepository {
     const storedIds = extractPlanIds(keys, PLAN_PREFIX);
     const index = await readValue(this.database, PLAN_INDEX_KEY, v.parser(v.array(v.string())));
     this.planIds = union(intersection(index ?? [], storedIds), storedIds);
+    this.isOpen = true;
     const summaries = await this.summaryCache.readSummaries(keys);
     return this.planIds.flatMap((planId) => summaries.get(planId) ?? []);
   }
 
-  /** Returns null for an unreadable record, and leaves it in storage. */
-  readRecord(planId: string): Promise<PlanRecord | null> {
-    return readValue(this.database, PLAN_PREFIX + planId, (input) => {
-      const record = parsePlanRecord(input);
+  /** Never rejects. An unreadable record stays in storage and in `planIds`. */
+  async readRecord(planId: string): Promise<PlanRecord | 'missing' | 'unreadable'> {
+    if (!this.planIds.includes(planId)) return 'missing';
+    try {
+      const json = await this.fetchRecordJson(planId);
+      if (json === null) {
+        // After an interrupted removal, iOS still lists the key.
+        this.planIds = without(this.planIds, planId);
+        return 'missing';
+      }
+      const record = parsePlanRecord(JSON.parse(json));
       if (record.plan.id !== planId) throw new Error(`The record has plan.id=${record.plan.id}`);
       return record;
-    });
+    } catch (error) {
+      this.database.logError(`Failed to read planId=${planId}`, error);
+      return 'unreadable';
+    }
   }
 
   async writeRecord(record: PlanRecord): Promise<void> {
     const { storage } = this.database;
-    const planId = record.plan.id;
-    const json = serializeValue(record);
+    const { planId, json } = serializeRecord(record);
     const isNewPlan = !this.planIds.includes(planId);
     const planIds = isNewPlan ? [...this.planIds, planId] : this.planIds;
 
-    await this.prepareWrite([planId]);
-    // The record is written last: `open` ignores an index entry that has no record.
-    if (isNewPlan) await storage.set(PLAN_INDEX_KEY, serializeValue(planIds));
-    await storage.set(PLAN_PREFIX + planId, json);
+    await this.changeRecord(planId, async () => {
+      // The record is written last: `open` ignores an index entry that has no record.
+      if (isNewPlan) await storage.set(PLAN_INDEX_KEY, serializeValue(planIds));
+      await storage.set(PLAN_PREFIX + planId, json);
+    });
     this.planIds = planIds;
   }
 
   async deleteRecord(planId: string): Promise<void> {
     const { storage, logError } = this.database;
-    await this.prepareWrite([planId]);
-    await storage.remove(PLAN_PREFIX + planId);
-    this.planIds = difference(this.planIds, [planId]);
+    await this.changeRecord(planId, () => storage.remove(PLAN_PREFIX + planId));
+    this.planIds = without(this.planIds, planId);
     await storage
       .set(PLAN_INDEX_KEY, serializeValue(this.planIds))
       .catch((error: unknown) =>
@@ -88,64 +96,44 @@ export class PlanRepository {
       );
   }
 
-  /** Writes all of `records` or none of them. */
-  async writeBatch({ records, replaceAll, unreadableIds }: BatchWrite): Promise<void> {
-    const { storage, logError } = this.database;
-    const writtenIds = records.map((record) => record.plan.id);
-    const planIndex = replaceAll ? writtenIds : union(this.planIds, writtenIds);
-    const entries: StorageEntry[] = [
-      ...records.map((record) => [PLAN_PREFIX + record.plan.id, serializeValue(record)] as const),
-      [PLAN_INDEX_KEY, serializeValue(planIndex)],
-    ];
-    const restoredIds = difference(intersection(writtenIds, this.planIds), unreadableIds);
-    const rollback: Journal = {
-      planIndex: [...this.planIds],
-      removedIds: difference(writtenIds, restoredIds),
-      restoredIds,
-    };
-    const commit: Journal = {
-      planIndex,
-      removedIds: difference(this.planIds, planIndex),
-      restoredIds: [],
-    };
-
-    await this.prepareWrite([...writtenIds, ...commit.removedIds]);
-    try {
-      await writeSnapshots(storage, restoredIds);
-      this.pendingJournal = rollback;
-      await writeJournal(storage, rollback);
-      await storage.multiSet(entries);
-      await writeJournal(storage, commit);
-      this.pendingJournal = commit;
-      this.planIds = planIndex;
-    } finally {
-      // On failure the journal stays pending; the next write or launch applies it.
-      await this.flushJournal()
-        .then(() => removeSnapshots(storage))
-        .catch((error: unknown) => logError('Failed to apply the journal', error));
-    }
+  /** Writes all of `records` or none of them. `replaceAll` also removes every other plan. */
+  async writeRecords(records: readonly SerializedRecord[], replaceAll: boolean): Promise<void> {
+    const { planIds: currentIndex, inaccessibleIds } = this;
+    const writtenIds = records.map((record) => record.planId);
+    await this.summaryCache.invalidateSummaries(writtenIds);
+    const batch = { records, replaceAll, currentIndex, inaccessibleIds };
+    this.planIds = await this.batchWriter.writeBatch(batch);
+    for (const planId of writtenIds) inaccessibleIds.delete(planId);
   }
 
+  /** Makes the cache hold `summaries` and no others. Never rejects. */
   async cacheSummaries(summaries: readonly PlanSummary[]): Promise<void> {
-    try {
-      await this.flushJournal();
-      await this.summaryCache.replaceSummaries(summaries);
-    } catch (error) {
-      this.database.logError('Failed to write the summary cache', error);
+    await this.summaryCache
+      .replaceSummaries(summaries.filter((summary) => !this.unconfirmedIds.has(summary.id)))
+      .catch((error: unknown) =>
+        this.database.logError('Failed to write the summary cache', error),
+      );
+  }
+
+  private async changeRecord(planId: string, write: () => Promise<void>): Promise<void> {
+    await this.batchWriter.runPendingRecovery();
+    await this.summaryCache.invalidateSummaries([planId]);
+    this.unconfirmedIds.add(planId);
+    await write();
+    this.unconfirmedIds.delete(planId);
+  }
+
+  private async fetchRecordJson(planId: string): Promise<string | null> {
+    await this.batchWriter.runPendingRecovery();
+    const json = await this.database.storage.get(PLAN_PREFIX + planId).catch((error: unknown) => {
+      this.inaccessibleIds.add(planId);
+      throw error;
+    });
+    // Once a read has failed, iOS answers the next one with null.
+    if (json === null && this.inaccessibleIds.has(planId)) {
+      throw new Error(`The value of planId=${planId} is still inaccessible`);
     }
-  }
-
-  private async prepareWrite(planIds: readonly string[]): Promise<void> {
-    await this.flushJournal();
-    await this.summaryCache.invalidateSummaries(planIds);
-  }
-
-  private async flushJournal(): Promise<void> {
-    if (!this.pendingJournal) return;
-    const { storage } = this.database;
-    // Written again, because iOS can persist a value later even though its write failed.
-    await writeJournal(storage, this.pendingJournal);
-    await applyJournal(storage, this.pendingJournal);
-    this.pendingJournal = null;
+    this.inaccessibleIds.delete(planId);
+    return json;
   }
 }

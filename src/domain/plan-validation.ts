@@ -56,8 +56,11 @@ const planRecordSchema = v.object({
 });
 
 /** The message of every rule that does not declare its own. */
-function describeTypeIssue({ expected, input }: v.BaseIssue<unknown>): string {
-  return input === undefined ? 'Is missing' : `Must be ${expected?.replaceAll(' | ', ' or ')}`;
+function describeTypeIssue({ type, expected, input }: v.BaseIssue<unknown>): string {
+  if (input === undefined) return 'Is missing';
+  if (type === 'object') return 'Must be an object';
+  // valibot writes the options of a picklist as ("auto" | "custom").
+  return `Must be ${expected?.replace(/[()]/g, '').replaceAll(' | ', ' or ')}`;
 }
 
 /** Applies every rule of the data model. Throws `InvalidRecordError` for the first violation. */

@@ -12,6 +12,24 @@ import { hasErrorCode } from './native-errors';
 /** Where expo-document-picker puts its copies, on both platforms. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
+function discardFile(file: File): void {
+  try {
+    file.delete();
+  } catch (error) {
+    logError(`Failed to delete uri=${file.uri}`, error);
+  }
+}
+
+/** A failed write leaves no partial file, which the user could mistake for a backup. */
+function writeFile(file: File, content: string): void {
+  try {
+    file.write(content);
+  } catch (error) {
+    discardFile(file);
+    throw error;
+  }
+}
+
 async function pickFile(): Promise<PickedFile | null> {
   // A MIME filter would disable valid files on Android, whose providers often report another type.
   const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
@@ -23,27 +41,21 @@ async function pickFile(): Promise<PickedFile | null> {
     // `asset.size` can be missing; the cached copy always has a size.
     sizeBytes: file.size,
     readBytes: () => file.bytes(),
-    discard: () => {
-      try {
-        file.delete();
-      } catch (error) {
-        logError(`Failed to delete uri=${asset.uri}`, error);
-      }
-    },
+    discard: () => discardFile(file),
   };
 }
 
 async function shareFile({ name, mimeType, content }: TextFile): Promise<void> {
   const file = reserveExportFile(name);
   file.create();
-  file.write(content);
+  writeFile(file, content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
 async function saveFile({ name, mimeType, content }: TextFile): Promise<boolean> {
   try {
     const directory = await Directory.pickDirectoryAsync();
-    directory.createFile(name, mimeType).write(content);
+    writeFile(directory.createFile(name, mimeType), content);
     return true;
   } catch (error) {
     if (hasErrorCode(error, 'ERR_PICKER_CANCELLED')) return false;

@@ -59,7 +59,7 @@ function describeFailure(failure: BackupFailure): BackupMessage {
       };
     case 'newer-version':
       return {
-        title: 'This backup needs a newer Stowline',
+        title: 'This backup needs a newer app',
         message: `The file is version ${failure.version}, and this app reads version ${BACKUP_VERSION}. Update the app and try again.`,
       };
     case 'unknown-version':
@@ -76,6 +76,8 @@ function describeFailure(failure: BackupFailure): BackupMessage {
         title: 'A plan is too large to store',
         message: `Shorten the notes or tags of “${failure.planName}”.`,
       };
+    case 'nothing-to-export':
+      return { title: 'Nothing to export', message: 'No plan on this phone could be read.' };
     case 'export-too-large':
       return {
         title: 'Too many plans for one backup',

@@ -1,15 +1,14 @@
 import { range } from 'es-toolkit/math';
 
 import {
-  mapInBatches,
-  PLAN_BATCH_SIZE,
+  mapPlans,
   processInBatches,
   scaleProgress,
   type ProgressListener,
 } from '@/application/batches';
 import type { PickedFile } from '@/application/file-service';
 import { fitsValueLimit } from '@/database/json-values';
-import { BackupError } from '@/domain/backup/backup-error';
+import { BackupError, hasFailureCode } from '@/domain/backup/backup-error';
 import { MAX_BACKUP_BYTES, type Backup } from '@/domain/backup/backup-format';
 import { assertUniquePlanIds, parseBackupPlan } from '@/domain/backup/parse-backup-plans';
 import { parseEnvelope } from '@/domain/backup/parse-envelope';
@@ -32,15 +31,12 @@ export async function readBackupFile(
     const plans = await parsePlans(envelope.plans, scaleProgress(onProgress, 0.3, 1));
     return { ...envelope, plans };
   } catch (error) {
-    const isSpreadsheet = isNotJsonError(error) && SPREADSHEET_FILE_NAME.test(file.name);
+    const isSpreadsheet =
+      hasFailureCode(error, 'not-json', 'not-utf-8') && SPREADSHEET_FILE_NAME.test(file.name);
     throw isSpreadsheet ? new BackupError({ code: 'spreadsheet' }) : error;
   } finally {
     file.discard();
   }
-}
-
-function isNotJsonError(error: unknown): boolean {
-  return error instanceof BackupError && ['not-json', 'not-utf-8'].includes(error.failure.code);
 }
 
 /** Decodes in chunks, because Expo implements `TextDecoder` in JavaScript. */
@@ -61,7 +57,7 @@ async function readText(file: PickedFile, onProgress: ProgressListener): Promise
 }
 
 async function parsePlans(inputs: unknown[], onProgress: ProgressListener): Promise<PlanRecord[]> {
-  const records = await mapInBatches(inputs, PLAN_BATCH_SIZE, parseStorablePlan, onProgress);
+  const records = await mapPlans(inputs, parseStorablePlan, onProgress);
   assertUniquePlanIds(records);
   return records;
 }

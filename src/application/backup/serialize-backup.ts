@@ -1,4 +1,4 @@
-import { mapInBatches, PLAN_BATCH_SIZE, type ProgressListener } from '@/application/batches';
+import { mapPlans, type ProgressListener } from '@/application/batches';
 import { BackupError } from '@/domain/backup/backup-error';
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES } from '@/domain/backup/backup-format';
 import type { PlanRecord } from '@/domain/model';
@@ -25,6 +25,6 @@ export async function serializeBackup(
     return line;
   }
 
-  const lines = await mapInBatches(records, PLAN_BATCH_SIZE, serializeLine, onProgress);
+  const lines = await mapPlans(records, serializeLine, onProgress);
   return [header, ...lines, FOOTER].join('');
 }

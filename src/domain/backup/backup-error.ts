@@ -26,6 +26,7 @@ export type BackupFailure =
         | 'no-plans'
         | 'not-json'
         | 'not-utf-8'
+        | 'nothing-to-export'
         | 'spreadsheet'
         | 'truncated'
         | 'unknown-version'
@@ -41,4 +42,8 @@ export class BackupError extends Error {
     this.name = 'BackupError';
     this.failure = failure;
   }
+}
+
+export function hasFailureCode(error: unknown, ...codes: BackupFailure['code'][]): boolean {
+  return error instanceof BackupError && codes.includes(error.failure.code);
 }
