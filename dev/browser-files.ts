@@ -11,6 +11,8 @@ function adaptFile(file: File): PickedFile {
 
 function pickFile(): Promise<PickedFile | null> {
   return new Promise((resolve) => {
+    // After a reload there has been no click, and the browser would ignore the request silently.
+    if (!navigator.userActivation.isActive) return resolve(null);
     const input = document.createElement('input');
     input.type = 'file';
     input.oncancel = () => resolve(null);

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { MenuGroup } from '@/components/menu-group';
 
+import { BackupSettings } from './backup-settings';
 import { DisplaySettings } from './display-settings';
 
 export function SettingsScreen(): ReactElement {
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactElement {
     <Screen header={<Header title="Settings" />}>
       <ScrollContent>
         <DisplaySettings />
+        <BackupSettings />
         <MenuGroup
           title="App"
           actions={[

@@ -1,0 +1,1 @@
+export { BackupImportScreen as default } from '@/screens/backup-import/backup-import-screen';
