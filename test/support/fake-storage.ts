@@ -15,6 +15,8 @@ export class FakeStorage implements KeyValueStorage {
   interceptCall: ((call: StorageCall) => void | Promise<void>) | null = null;
   /** Runs before each key of a batch is changed. Throwing stops the batch halfway, as on iOS. */
   interceptBatchKey: ((key: string) => void) | null = null;
+  /** Runs after a write has taken effect. Throwing reports it as failed, as iOS can. */
+  interceptWriteResult: (() => void) | null = null;
 
   constructor(entries: Iterable<StorageEntry> = []) {
     this.values = new Map(entries);
@@ -52,6 +54,7 @@ export class FakeStorage implements KeyValueStorage {
   async set(key: string, value: string) {
     await this.beginCall('set', [key]);
     this.values.set(key, value);
+    this.interceptWriteResult?.();
   }
 
   async multiSet(entries: readonly StorageEntry[]) {
@@ -61,11 +64,13 @@ export class FakeStorage implements KeyValueStorage {
       this.interceptBatchKey?.(key);
       this.values.set(key, value);
     }
+    this.interceptWriteResult?.();
   }
 
   async remove(key: string) {
     await this.beginCall('remove', [key]);
     this.values.delete(key);
+    this.interceptWriteResult?.();
   }
 
   async multiRemove(keys: readonly string[]) {
@@ -74,6 +79,7 @@ export class FakeStorage implements KeyValueStorage {
       this.interceptBatchKey?.(key);
       this.values.delete(key);
     }
+    this.interceptWriteResult?.();
   }
 
   private async beginCall(method: StorageCall['method'], keys: readonly string[]) {
