@@ -35,16 +35,25 @@ export function scaleProgress(
   return (fraction) => onProgress?.(start * (1 - fraction) + end * fraction);
 }
 
-/** Works like `plans.map(mapPlan)`, but yields between batches. */
-export async function mapPlans<Input, Output>(
-  plans: readonly Input[],
-  mapPlan: (plan: Input, index: number) => Output,
+/** Works like `values.map(mapValue)`, but yields between batches. */
+export async function mapInBatches<Value, Result>(
+  values: readonly Value[],
+  batchSize: number,
+  mapValue: (value: Value, index: number) => Result,
   onProgress?: ProgressListener,
-): Promise<Output[]> {
-  const results: Output[] = [];
-  const mapBatch = (batch: Input[]): void => {
-    for (const plan of batch) results.push(mapPlan(plan, results.length));
+): Promise<Result[]> {
+  const results: Result[] = [];
+  const mapBatch = (batch: Value[]): void => {
+    for (const value of batch) results.push(mapValue(value, results.length));
   };
-  await processInBatches(plans, PLAN_BATCH_SIZE, mapBatch, onProgress);
+  await processInBatches(values, batchSize, mapBatch, onProgress);
   return results;
+}
+
+export function mapPlans<Value, Result>(
+  plans: readonly Value[],
+  mapPlan: (plan: Value, index: number) => Result,
+  onProgress?: ProgressListener,
+): Promise<Result[]> {
+  return mapInBatches(plans, PLAN_BATCH_SIZE, mapPlan, onProgress);
 }
