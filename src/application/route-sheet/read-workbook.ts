@@ -17,6 +17,8 @@ import {
 
 /** Excel keeps 15 significant digits; any beyond them are binary rounding noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
+/** Excel's day 0, which a cell with only a time has. */
+const TIME_ONLY_DAY = '1899-12-30';
 const XML_PART = /\.xml(\.rels)?$/;
 const WORKSHEET_PART = /worksheets\/[^/]+\.xml$/;
 
@@ -45,11 +47,17 @@ function countFilledRows(parts: Unzipped): number {
   });
 }
 
+/** "2027-01-08", "10:30" or "2027-01-08 10:30". Empty for an invalid date. */
+function formatDateCell(date: Date): string {
+  if (Number.isNaN(date.getTime())) return '';
+  const [day, time] = date.toISOString().slice(0, 16).split('T');
+  return [day !== TIME_ONLY_DAY && day, time !== '00:00' && time].filter(Boolean).join(' ');
+}
+
 function convertCell(value: CellValue | null): Cell {
   if (typeof value === 'number') return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
-  if (value instanceof Date)
-    return value.toJSON()?.slice(0, 16).replace('T00:00', '').replace('T', ' ') ?? '';
-  return String(value ?? '').replaceAll('\r\n', '\n');
+  if (value instanceof Date) return formatDateCell(value);
+  return String(value ?? '');
 }
 
 async function parseWorkbook(

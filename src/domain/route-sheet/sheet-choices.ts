@@ -95,7 +95,9 @@ export function assignColumns(
       columnIndexes[otherField] = otherIndexes.filter((index) => !indexes.includes(index));
     }
   }
-  return { ...choices, columnIndexes: { ...columnIndexes, [field]: indexes } };
+  // What was answered about one weight column does not hold for another.
+  const weightChoices = field === 'weight' && { weightBasis: null, weightUnitSymbol: null };
+  return { ...choices, ...weightChoices, columnIndexes: { ...columnIndexes, [field]: indexes } };
 }
 
 export function hasCorrections({ rowEdits }: SheetSelection): boolean {

@@ -16,6 +16,7 @@ import {
 import { resolveColumnRoles } from './columns/column-roles';
 import { detectNumberFormats, type NumberFormats } from './columns/number-formats';
 import { listColumns, type SheetColumn } from './columns/sheet-columns';
+import { isUnitRow, mergeUnitRow } from './headers/unit-row';
 import {
   NUMBER_FIELDS,
   SIZE_FIELDS,
@@ -74,19 +75,28 @@ function resolveUnit(
   return resolveOption(chosenUnit, findUnit(units, headerWords), assumedUnit);
 }
 
+function separateHeader(
+  selection: SheetSelection,
+): [headerRow: SheetRow | null, dataRows: SheetRow[]] {
+  const { table, headerRow } = selection;
+  const rows = listDataRows(selection);
+  if (table.format === 'list') return [LIST_HEADER_ROW, rows];
+  const [firstRow, ...laterRows] = rows;
+  const hasUnitRow = headerRow && firstRow && isUnitRow(firstRow, headerRow);
+  return hasUnitRow ? [mergeUnitRow(headerRow, firstRow), laterRows] : [headerRow, rows];
+}
+
 /** `unitSystem` gives the units of the measures whose headers name none. */
 export function resolveLayout(selection: SheetSelection, unitSystem: UnitSystem): SheetLayout {
-  const { table, headerRow, choices, rowEdits } = selection;
-  const originalRows = listDataRows(selection);
+  const { table, choices, rowEdits } = selection;
+  const [headerRow, originalRows] = separateHeader(selection);
   const dataRows = originalRows.map((row) => {
     const edit = rowEdits.get(row.rowNumber);
     return edit?.action === 'correct' ? { ...row, cells: edit.cells } : row;
   });
 
   // Suggestions ignore corrections, so that correcting a row never moves a column.
-  const columns = resolveColumnRoles(
-    listColumns(table.format === 'list' ? LIST_HEADER_ROW : headerRow, originalRows),
-  );
+  const columns = resolveColumnRoles(listColumns(headerRow, originalRows));
   const suggestion = suggestMapping(columns, originalRows);
   const mapping = applyColumnChoices(suggestion.mapping, columns, choices);
   const [weightColumn] = mapping.weight;

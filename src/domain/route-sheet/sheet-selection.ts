@@ -43,7 +43,7 @@ export function selectTable(
 
 /** The number of known headers. Without any, a fraction that grows with the number of rows. */
 function scoreSelection({ table, headerRow }: SheetSelection): number {
-  return countKnownHeaders(headerRow?.cells ?? []) || table.rows.length / (2 * MAX_ROW_COUNT);
+  return (headerRow && countKnownHeaders(headerRow)) || table.rows.length / (2 * MAX_ROW_COUNT);
 }
 
 /** Prefers the worksheet that was imported before, then the one with the most known headers. */

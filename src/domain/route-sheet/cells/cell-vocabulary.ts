@@ -35,6 +35,12 @@ const NO_WORDS = new Set(
   splitPhrases(`no, n, false, f, 0, 0.0, not fragile, non fragile, non-fragile, low, normal, standard,
     nein, falsch, non, faux, falso, nao`),
 );
+const COUNTING_WORDS = new Set(
+  splitPhrases(`x, ×, ea, each, pc, pcs, piece, pieces, unit, units, item, items, box, boxes, carton,
+    cartons, ctn, ctns, case, cases, crate, crates, bag, bags, pack, packs, pkg, pkgs, package,
+    packages, parcel, parcels, pallet, pallets, roll, rolls, st, stk, stuck, colis, ud, uds, un,
+    unidades, caja, cajas, caixa, caixas`),
+);
 const PLACEHOLDER = /^(|[-–—?]+|n\/?a|n\.a\.|null|none|nan|unknown|tb[cd])$/i;
 
 /** True for an empty cell, and for what people and programs write in place of one. */
@@ -55,6 +61,13 @@ export function parseFlag(text: string): boolean | null {
   return NO_WORDS.has(key) || isPlaceholder(key) ? false : null;
 }
 
-export function isFragileTag(tag: string): boolean {
-  return FRAGILE_WORDS.includes(buildTextKey(tag));
+/** True for a tag or a note such as "Fragile, keep upright". */
+export function isFragileRemark(text: string): boolean {
+  const [firstWord = ''] = buildTextKey(text).split(/\W/, 1);
+  return FRAGILE_WORDS.includes(firstWord);
+}
+
+/** True when the folded `suffix` of a number leaves it a count: "pcs", or none, but not "kg". */
+export function isCountingWord(suffix: string): boolean {
+  return suffix === '' || COUNTING_WORDS.has(suffix);
 }

@@ -7,6 +7,7 @@ import {
   SHEET_WEIGHT_UNITS,
   type SheetUnit,
 } from '@/domain/route-sheet/cells/measure-units';
+import { KEYWORD_RANK } from '@/domain/route-sheet/headers/header-matching';
 import { PER_PIECE_WORDS, PER_ROW_WORDS } from '@/domain/route-sheet/headers/header-qualifiers';
 import type { ColumnRole } from '@/domain/route-sheet/headers/header-synonyms';
 import type { SheetChoices, SheetField, WeightBasis } from '@/domain/route-sheet/sheet-choices';
@@ -19,7 +20,8 @@ import { isBillingOrPickup, suggestStopColumns } from './stop-columns';
 /** A field that is not imported has no columns. */
 export type ColumnMapping = Record<SheetField, readonly SheetColumn[]>;
 
-const NET_WEIGHT_WORDS = ['net', 'netto', 'neto', 'liquido'];
+/** These mark a weight other than the one that goes into the vehicle. */
+const SECONDARY_WEIGHT_WORDS = ['net', 'netto', 'neto', 'liquido', 'volumetric', 'max'];
 
 /** Returns what the header says about the weight: "Unit weight" or "Total weight". */
 export function getStatedWeightBasis(column: SheetColumn): WeightBasis | undefined {
@@ -45,7 +47,8 @@ function pickWeightColumn(columns: readonly SheetColumn[]): SheetColumn[] {
   const candidates = columns.filter((column) => column.role === 'weight');
   return sortBy(candidates, [
     isBillingOrPickup,
-    (column) => hasHeaderWord(column, NET_WEIGHT_WORDS),
+    (column) => column.rank === KEYWORD_RANK,
+    (column) => hasHeaderWord(column, SECONDARY_WEIGHT_WORDS),
     (column) => ['piece', 'row', undefined].indexOf(getStatedWeightBasis(column)),
     'rank',
   ]).slice(0, 1);

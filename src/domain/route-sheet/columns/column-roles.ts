@@ -1,11 +1,15 @@
-import { isPlaceholder, parseRowType } from '@/domain/route-sheet/cells/cell-vocabulary';
+import {
+  isCountingWord,
+  isPlaceholder,
+  parseRowType,
+} from '@/domain/route-sheet/cells/cell-vocabulary';
 import {
   findUnit,
   SHEET_LENGTH_UNITS,
   SHEET_WEIGHT_UNITS,
   type SheetUnit,
 } from '@/domain/route-sheet/cells/measure-units';
-import { splitDimensions } from '@/domain/route-sheet/cells/number-cells';
+import { parseAmount, splitDimensions } from '@/domain/route-sheet/cells/number-cells';
 import type { ColumnRole } from '@/domain/route-sheet/headers/header-synonyms';
 import { foldText } from '@/domain/text';
 
@@ -17,6 +21,11 @@ const SIDE_ROLES: readonly (ColumnRole | null)[] = ['length', 'width', 'height']
 
 export function holdsUnits({ sampleValues }: SheetColumn, units: readonly SheetUnit[]): boolean {
   return sampleValues.every((value) => findUnit(units, [foldText(value)]));
+}
+
+/** True for a yes-or-no column such as "is_depot". */
+export function isDepotFlag(column: SheetColumn): boolean {
+  return hasHeaderWord(column, ['depot', 'isdepot']);
 }
 
 /** True for 1, 2, 3 and so on, or the same from 0. */
@@ -33,16 +42,38 @@ function resolveOrderRole(column: SheetColumn): ColumnRole {
   return holdsPositions ? 'stopOrder' : 'orderReference';
 }
 
+/** "3 boxes" is a quantity, "120 kg" a weight, and "3 chairs" a label. */
+function resolvePackagesRole(column: SheetColumn, values: readonly string[]): ColumnRole {
+  if (holdsUnits(column, [...SHEET_WEIGHT_UNITS, ...SHEET_LENGTH_UNITS])) return 'unit';
+  const suffixes = values.map((value) => parseAmount(value, '.')?.suffix);
+  if (isMostly(suffixes, (suffix) => suffix !== undefined && isCountingWord(suffix)))
+    return 'packages';
+  const isWeight = isMostly(
+    suffixes,
+    (suffix = '') => findUnit(SHEET_WEIGHT_UNITS, [suffix]) !== undefined,
+  );
+  return isWeight ? 'weight' : 'label';
+}
+
 function resolveRole(column: SheetColumn, columns: readonly SheetColumn[]): ColumnRole | null {
   const values = column.sampleValues.filter((value) => !isPlaceholder(value));
   const hasStreetAt = (offset: number): boolean =>
     columns.some((other) => other.role === 'street' && other.index === column.index + offset);
+  const hasOtherColumn = (...roles: (ColumnRole | null)[]): boolean =>
+    columns.some((other) => other !== column && roles.includes(other.role));
   const holdsDimensions = (): boolean =>
     isMostly(values, (value) => splitDimensions(value).length > 1);
 
   switch (column.role) {
     case 'stop':
-      return isMostly(values, isNumeric) ? 'stopOrder' : 'destination';
+      return isMostly(values, isNumeric) && !hasOtherColumn('stopOrder')
+        ? 'stopOrder'
+        : 'destination';
+    case 'stopOrder': {
+      // Without a route, "Position" numbers the lines of a delivery note.
+      const hasRoute = hasOtherColumn('vehicle', 'route', 'driver');
+      return column.headerWords.join() === 'position' && !hasRoute ? null : 'stopOrder';
+    }
     case 'order':
       return resolveOrderRole(column);
     case 'name':
@@ -59,11 +90,11 @@ function resolveRole(column: SheetColumn, columns: readonly SheetColumn[]): Colu
     case 'region':
       return isMostly(values, (value) => ORDER_STATUS.test(value)) ? null : 'region';
     case 'label':
-      return isMostly(values, isNumeric) ? 'itemReference' : 'label';
+      return isMostly(values, isNumeric) && hasOtherColumn('label') ? 'itemReference' : 'label';
     case 'packages':
-      if (isMostly(values, isNumeric)) return 'packages';
-      return holdsUnits(column, [...SHEET_WEIGHT_UNITS, ...SHEET_LENGTH_UNITS]) ? 'unit' : 'label';
+      return resolvePackagesRole(column, values);
     case 'weight':
+      if (holdsUnits(column, SHEET_WEIGHT_UNITS)) return 'unit';
       // German "Maße" (dimensions) and "Masse" (mass) fold to the same word.
       return hasHeaderWord(column, ['masse']) && holdsDimensions() ? 'dimensions' : 'weight';
     case 'length':
@@ -76,10 +107,11 @@ function resolveRole(column: SheetColumn, columns: readonly SheetColumn[]): Colu
       return holdsDimensions() ? 'dimensions' : null;
     case 'unit':
       // "Weight/unit" is a weight, and "Unit" after the street is a flat.
-      if (hasHeaderWord(column, ['weight']) && isMostly(values, isNumeric)) return 'weight';
+      if (hasHeaderWord(column, ['weight']) && values.some((value) => /\d/.test(value)))
+        return 'weight';
       return hasStreetAt(-1) ? 'addressLine2' : 'unit';
     case 'rowType':
-      return values.some(parseRowType) ? 'rowType' : null;
+      return values.some(parseRowType) || isDepotFlag(column) ? 'rowType' : null;
     default:
       return column.role;
   }

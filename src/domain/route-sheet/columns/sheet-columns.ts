@@ -1,4 +1,4 @@
-import { parseNumber } from '@/domain/numbers';
+import { parseAmount } from '@/domain/route-sheet/cells/number-cells';
 import { matchHeader } from '@/domain/route-sheet/headers/header-matching';
 import type { ColumnRole } from '@/domain/route-sheet/headers/header-synonyms';
 import { getCellText, type SheetRow } from '@/domain/route-sheet/tables/sheet-table';
@@ -20,13 +20,13 @@ const SAMPLE_SIZE = 30;
 const LETTER_COUNT = 26;
 
 export function isNumeric(text: string): boolean {
-  return parseNumber(text).status !== 'invalid';
+  return parseAmount(text, '.')?.suffix === '';
 }
 
 /** True when more than half of `values` satisfy `predicate`. */
-export function isMostly(
-  values: readonly string[],
-  predicate: (value: string) => boolean,
+export function isMostly<Value>(
+  values: readonly Value[],
+  predicate: (value: Value) => boolean,
 ): boolean {
   return values.filter(predicate).length > values.length / 2;
 }

@@ -18,7 +18,10 @@ const STREET_LINE_ROLES: readonly (ColumnRole | null)[] = ['street', 'houseNumbe
 const MIN_NAME_FILL_RATIO = 0.8;
 
 function getPartyRank(column: SheetColumn): number {
-  if (hasHeaderWord(column, PICKUP_WORDS)) return PARTY_RANKS.pickup;
+  // "Deliver to / Collect from" serves both directions.
+  if (hasHeaderWord(column, PICKUP_WORDS) && !hasHeaderWord(column, ['deliver', 'delivery'])) {
+    return PARTY_RANKS.pickup;
+  }
   if (hasHeaderWord(column, BILLING_WORDS)) return PARTY_RANKS.billing;
   return hasHeaderWord(column, DELIVERY_WORDS) ? PARTY_RANKS.delivery : PARTY_RANKS.unspecified;
 }
@@ -142,7 +145,13 @@ export function suggestStopColumns(
   const isFound = ({ stopName, address }: StopColumns): boolean =>
     stopName.length + address.length > 0;
   const deliveryStop = matchStopHeaders(columns.filter((column) => !isBillingOrPickup(column)));
-  if (isFound(deliveryStop)) return { ...deliveryStop, isGuessed: false };
+  if (isFound(deliveryStop)) {
+    // Two columns with one header are a sender and a recipient, under a row of group headers.
+    const isGuessed = [...deliveryStop.stopName, ...deliveryStop.address].some((column) =>
+      columns.some((other) => other !== column && other.title === column.title),
+    );
+    return { ...deliveryStop, isGuessed };
+  }
   const otherStop = matchStopHeaders(columns);
   const guessedStop = isFound(otherStop) ? otherStop : guessFromValues(columns);
   return { ...guessedStop, isGuessed: isFound(guessedStop) };

@@ -3,7 +3,7 @@ import { createPlanRecord } from '@/domain/edits/plan-edits';
 import { addStops } from '@/domain/edits/stop-edits';
 import { MAX_ITEM_COUNT, MAX_STOP_COUNT, MAX_TEXT_LENGTH } from '@/domain/limits';
 import type { EditContext, PlanRecord, Stop } from '@/domain/model';
-import { shortenText } from '@/domain/route-sheet/rows/row-reading';
+import { shortenText } from '@/domain/route-sheet/cells/shorten-text';
 import { buildTextKey } from '@/domain/route-sheet/tables/sheet-table';
 
 import { sumDraftTotals, type PlanDraft } from './plan-drafts';

@@ -1,7 +1,8 @@
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@/domain/limits';
 import type { StopDetails } from '@/domain/model';
+import { shortenText } from '@/domain/route-sheet/cells/shorten-text';
 import type { CargoDraft } from '@/domain/route-sheet/rows/cargo-cells';
-import { shortenText, type RowReading } from '@/domain/route-sheet/rows/row-reading';
+import type { RowReading } from '@/domain/route-sheet/rows/row-reading';
 import { buildTextKey } from '@/domain/route-sheet/tables/sheet-table';
 import { compareValues, fitsLength } from '@/domain/text';
 
@@ -93,7 +94,7 @@ function buildRouteDraft(route: RouteRows): RouteDraft {
   );
   const orders = stops.map((stop) => stop.cells.order);
   return {
-    vehicle: shortenText(route.vehicle, MAX_NAME_LENGTH) || null,
+    vehicle: route.vehicle || null,
     stops: stops.map(buildStopDraft),
     sharedStopOrder: orders.find((order, index) => order === orders[index + 1]) ?? null,
   };

@@ -24,7 +24,8 @@ interface SynonymMatch extends HeaderMatch {
 
 const MAX_HEADER_LENGTH = 80;
 const MAX_QUALIFIER_COUNT = 4;
-const KEYWORD_RANK = 500;
+/** The rank of a header that only contains a known word. It is below every synonym's. */
+export const KEYWORD_RANK = 500;
 
 const BRACKETED_REMARK = /\([^)]*\)|\[[^\]]*\]/g;
 const IGNORED_WORDS = new Set([
@@ -37,14 +38,17 @@ const IDENTIFIER_WORDS = new Set(
 
 /** A word that gives a header its role when the header as a whole is unknown. */
 const KEYWORD_ROLES: readonly [RegExp, ColumnRole][] = [
-  [/\b(weight|poids|peso)\b|gewicht\b/, 'weight'],
+  [/\b(weight|poids|peso|kgs?|lbs?)\b|gewicht\b/, 'weight'],
   [/\b(quantity|qty|anzahl|quantite|cantidad|quantidade)\b|menge\b/, 'quantity'],
   [/\b(address|adresse|direccion|endereco)\b/, 'street'],
   [/\b(fragile|fragil)\b/, 'fragile'],
+  [/\b(notes|instructions)\b/, 'notes'],
 ];
 /** Words that make a keyword mean something else: "Max weight", "Email address". */
-const KEYWORD_EXCLUSIONS =
-  /\b(max\w*|min\w*|capacity|limit|price|cost|rate|volum\w+|dim\w*|chargeable|tare|vehicle|truck|cumulative|remaining|stock|hand|available|e?mail|ip|web|id|type|class|status|lat\w*|lng|lon\w*|not|non)\b/;
+const KEYWORD_EXCLUSIONS = splitPhrases(`max, maximum, min, minimum, capacity, limit, price, cost,
+  rate, fee, volume, volumetric, dim, dimensional, chargeable, tare, vehicle, truck, cumulative,
+  remaining, stock, hand, available, co, emissions, fuel, email, mail, ip, web, id, type, class,
+  status, lat, latitude, lng, lon, longitude, not, non`);
 
 function splitWords(text: string): string[] {
   const spacedText = text.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/#|n\.?[°º]/gi, ' no ');
@@ -104,7 +108,7 @@ function matchKey(key: string, qualifiers: readonly string[] = []): SynonymMatch
 function findKeywordRole(words: readonly string[]): ColumnRole | undefined {
   const phrase = words.join(' ');
   const role = KEYWORD_ROLES.find(([pattern]) => pattern.test(phrase))?.[1];
-  return role && !KEYWORD_EXCLUSIONS.test(phrase) ? role : undefined;
+  return role && !words.some((word) => KEYWORD_EXCLUSIONS.includes(word)) ? role : undefined;
 }
 
 /** Ignores case, accents, punctuation and bracketed remarks. Returns null for an unknown header. */

@@ -35,7 +35,7 @@ export const HEADER_SYNONYMS = [
   [
     'stopOrder',
     splitPhrases(`stop no, stop order, stop index, stop position, drop no, drop order, visit order,
-      visit no, sequence, sequence no, seq, seq no, route order, route sequence, route position,
+      visit no, sequence, sequence no, seq, seq no, route order, route sequence, route position, position,
       visit sequence, step no, stopp no, reihenfolge, ordre de passage, arret no, parada no,
       orden de visita, secuencia, sequencia`),
   ],
@@ -45,7 +45,8 @@ export const HEADER_SYNONYMS = [
   ['order', splitPhrases('order, ordre, orden, ordem')],
   [
     'stopName',
-    splitPhrases(`recipient, consignee, receiver, deliver to, ship to, location name, address name,
+    splitPhrases(`recipient, consignee, receiver, deliver to, deliver to collect from, ship to,
+      location name, address name, visit name,
       customer, client, company, business, alias, account, site, place, store, shop, outlet, branch,
       school, contact, buyer, empfanger, warenempfanger, kunde, kunden, firma, firmen, filiale,
       destinataire, societe, entreprise, raison sociale, magasin, destinatario, cliente, empresa,
@@ -125,7 +126,7 @@ export const HEADER_SYNONYMS = [
   [
     'orderReference',
     [
-      ...listIdentifiers('order, delivery, do, job, task, shipment'),
+      ...listIdentifiers('order, delivery, do, d o, job, task, shipment'),
       ...listWithIdentifiers(`sales order, delivery note, consignment, invoice, po, reference, ref,
         auftrag, auftrags, bestellung, bestell, lieferschein, referenz, commande, bon de livraison,
         pedido, albaran, referencia, encomenda, nota fiscal`),
@@ -148,9 +149,12 @@ export const HEADER_SYNONYMS = [
   // A quantity, or a description of the cargo.
   [
     'packages',
-    splitPhrases(`items, units, packages, parcels, boxes, cartons, cases, crates, bags, pallets,
-      pieces, products, load, pakete, packstucke, kolli, colli, paletten, colis, palettes, unidades,
+    [
+      ...splitPhrases(`items, units, packages, parcels, boxes, cartons, cases, crates, bags, pallets,
+      pieces, products, pakete, packstucke, kolli, colli, paletten, colis, palettes, unidades,
       bultos, paquetes, cajas, volumes, caixas`).flatMap((noun) => [noun, `${noun} no`]),
+      'load',
+    ],
   ],
   ['weight', splitPhrases('weight, wt, wgt, mass, gewicht, poids, masse, peso, masa, massa')],
   [
@@ -166,7 +170,7 @@ export const HEADER_SYNONYMS = [
   ],
   [
     'unit',
-    splitPhrases(`weight unit, weight units, weight uom, unit of weight, dimension unit,
+    splitPhrases(`weight unit, weight units, weight uom, dimension unit,
       dimensions unit, length unit, size unit, unit, uom, gewichtseinheit, einheit, unite, unidad,
       unidade`),
   ],
@@ -184,7 +188,7 @@ export const HEADER_SYNONYMS = [
     'rowType',
     splitPhrases(`stop type, row type, task type, job type, order type, location type, node type,
       service type, step type, activity type, type, kind, task, activity, action, operation,
-      pickup delivery, delivery pickup, typ, art, auftragsart, tipo, tipo de parada`),
+      pickup delivery, delivery pickup, typ, art, auftragsart, tipo, tipo de parada, is depot`),
   ],
 ] as const;
 

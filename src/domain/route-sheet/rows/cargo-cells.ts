@@ -8,7 +8,12 @@ import {
 } from '@/domain/field-schemas';
 import type { CargoDetails } from '@/domain/model';
 import { parseTagList } from '@/domain/route-sheet/cell-text';
-import { isFragileTag, isPlaceholder, parseFlag } from '@/domain/route-sheet/cells/cell-vocabulary';
+import {
+  isCountingWord,
+  isFragileRemark,
+  isPlaceholder,
+  parseFlag,
+} from '@/domain/route-sheet/cells/cell-vocabulary';
 import {
   findUnit,
   SHEET_LENGTH_UNITS,
@@ -38,8 +43,6 @@ const MEASURES = {
   lengthUnit: { units: SHEET_LENGTH_UNITS, schema: dimensionCmSchema },
 };
 
-const COUNTING_WORD =
-  /^(|x|×|ea|each|pcs?|pieces?|units?|items?|box(es)?|cartons?|ctns?|cases?|crates?|bags?|packs?|pkgs?|packages?|parcels?|pallets?|rolls?|stk?|stuck|colis|uds?|un|unidades|cajas?|caixas?)$/;
 const ZERO = /^0+([.,]0+)?$/;
 
 /** True when the row has a quantity, a weight or a size other than zero. */
@@ -68,7 +71,7 @@ function readQuantity(context: RowContext): number {
   if (!column || isPlaceholder(String(cell))) return 1;
   const countCell = typeof cell === 'string' ? cell.replace(/^[x×]\s*/i, '') : cell;
   const amount = parseAmount(countCell, getDecimalSeparator(layout, column));
-  const quantity = amount && COUNTING_WORD.test(amount.suffix) ? amount.value : NaN;
+  const quantity = amount && isCountingWord(amount.suffix) ? amount.value : NaN;
   // An invalid quantity must not make the weight of each piece invalid too.
   return Math.max(validateField(context, 'quantity', quantitySchema, quantity) || 1, 1);
 }
@@ -123,7 +126,7 @@ function readSidesCm(context: RowContext): (number | null)[] {
 
 function readFragile({ row, layout, reportIssue }: RowContext, tags: readonly string[]): boolean {
   const text = getFieldText(row, layout, 'fragile');
-  if (text === '') return [...tags, getFieldText(row, layout, 'notes')].some(isFragileTag);
+  if (text === '') return [...tags, getFieldText(row, layout, 'notes')].some(isFragileRemark);
   const isFragile = parseFlag(text);
   if (isFragile === null) reportIssue('fragile', 'Must be yes or no');
   return isFragile ?? false;

@@ -53,12 +53,14 @@ export function getFieldText(row: SheetRow, { mapping }: SheetLayout, field: She
   return [...texts].join(COLUMN_SEPARATORS[field] ?? ' ');
 }
 
-/** Returns the first text that `field` has in `rows`. */
+/** Returns the first text that `field` has in `rows`, or else in its first column. */
 export function findSampleText(
   rows: readonly SheetRow[],
   layout: SheetLayout,
   field: SheetField,
-): string {
+): string | undefined {
   const sampleRow = rows.find((row) => getFieldText(row, layout, field) !== '');
-  return sampleRow ? getFieldText(sampleRow, layout, field) : '';
+  return sampleRow
+    ? getFieldText(sampleRow, layout, field)
+    : layout.mapping[field][0]?.sampleValues[0];
 }

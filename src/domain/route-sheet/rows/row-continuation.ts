@@ -8,9 +8,12 @@ import type { RowReading } from './row-reading';
 const STOP_FIELDS: readonly SheetField[] = ['stopName', 'address', 'stopOrder'];
 
 /** True when each vehicle is named once, above its rows, as merged cells are saved. */
-function namesEachVehicleOnce(readings: readonly RowReading[]): boolean {
+function namesEachVehicleOnce(readings: readonly RowReading[], layout: SheetLayout): boolean {
   const vehicles = readings.flatMap(({ stop }) => stop?.vehicle || []);
-  return new Set(vehicles).size === vehicles.length;
+  const startsWithVehicle = layout.dataRows
+    .slice(0, 1)
+    .some((row) => getFieldText(row, layout, 'vehicle'));
+  return startsWithVehicle && new Set(vehicles).size === vehicles.length;
 }
 
 /** Empty when the reference column identifies items, which differ within one order. */
@@ -28,7 +31,7 @@ export function fillContinuationRows(
   readings: readonly RowReading[],
   layout: SheetLayout,
 ): RowReading[] {
-  const inheritsVehicle = namesEachVehicleOnce(readings);
+  const inheritsVehicle = namesEachVehicleOnce(readings, layout);
   const field = STOP_FIELDS.find((candidate) => layout.mapping[candidate].length > 0) ?? null;
   let lastVehicle = '';
   let previous: RowReading | null = null;

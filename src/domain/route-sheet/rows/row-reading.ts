@@ -1,13 +1,16 @@
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@/domain/limits';
 import { isPlaceholder } from '@/domain/route-sheet/cells/cell-vocabulary';
+import { parseAmount } from '@/domain/route-sheet/cells/number-cells';
+import { shortenText } from '@/domain/route-sheet/cells/shorten-text';
 import type { SheetField } from '@/domain/route-sheet/sheet-choices';
 import type { SheetLayout } from '@/domain/route-sheet/sheet-layout';
 import type { SheetRow } from '@/domain/route-sheet/tables/sheet-table';
-import { fitsLength, truncateText } from '@/domain/text';
+import { fitsLength } from '@/domain/text';
 
 import { hasCargoNumbers, readCargoCells, type CargoDraft, type RowContext } from './cargo-cells';
+import { mergeExcessCells } from './excess-cells';
 import { getFieldText } from './field-text';
-import { findMarginRows, findSkipReason, type SkipReason } from './skip-reasons';
+import { createSkipReasonFinder, type SkipReason } from './skip-reasons';
 
 export interface RowIssue {
   /** Null for an issue of the row as a whole. */
@@ -35,42 +38,15 @@ export interface RowReading {
   hasShortenedText: boolean;
 }
 
-/** "3", "3.5", "#3", "3rd" or "Stop 3". */
-const STOP_ORDER = /^[^\d-]*(\d+(?:[.,]\d+)?)\D*$/;
-
-export function shortenText(text: string, maxLength: number): string {
-  return fitsLength(text, maxLength) ? text : `${truncateText(text, maxLength - 1)}…`;
-}
+/** As in "#3" and "Stop 3". */
+const STOP_ORDER_PREFIX = /^[#\p{L}]\D*/u;
 
 function readStopOrder({ row, layout, reportIssue }: RowContext): number | null {
   const text = getFieldText(row, layout, 'stopOrder');
   if (isPlaceholder(text)) return null;
-  const digits = STOP_ORDER.exec(text)?.[1];
-  if (digits === undefined) reportIssue('stopOrder', 'Must be a number');
-  return digits === undefined ? null : Number(digits.replace(',', '.'));
-}
-
-/**
- * An unquoted delimiter inside a value gives a row more cells than the header. They are put back
- * together if the last column is free text. Otherwise they may have shifted, and the result is null.
- */
-function mergeExcessCells(row: SheetRow, { selection, mapping }: SheetLayout): SheetRow | null {
-  const width = selection.headerRow?.cells.length ?? Infinity;
-  if (row.cells.length <= width) return row;
-  const isMapped = Object.values(mapping).some((columns) =>
-    columns.some(({ index }) => index >= width),
-  );
-  if (isMapped || row.cells.slice(width).every((cell) => cell === '')) return row;
-
-  const endsWithText = [...mapping.address, ...mapping.notes].every(
-    ({ index }) => index === width - 1,
-  );
-  if (!endsWithText || mapping.address.length + mapping.notes.length === 0) return null;
-  const lastCell = row.cells
-    .slice(width - 1)
-    .filter(Boolean)
-    .join(', ');
-  return { ...row, cells: [...row.cells.slice(0, width - 1), lastCell] };
+  const amount = parseAmount(text.replace(STOP_ORDER_PREFIX, ''), '.');
+  if (!amount) reportIssue('stopOrder', 'Must be a number');
+  return amount && amount.value;
 }
 
 function readDelivery(
@@ -86,7 +62,7 @@ function readDelivery(
 
   let hasShortenedText = false;
   function readText(field: SheetField, maxLength: number): string {
-    const text = getFieldText(row, layout, field);
+    const text = getFieldText(row, layout, field).replaceAll('\r\n', '\n');
     hasShortenedText ||= !fitsLength(text, maxLength);
     return shortenText(text, maxLength);
   }
@@ -98,7 +74,7 @@ function readDelivery(
     order: readStopOrder(context),
     name: readName('stopName'),
     address: readText('address', MAX_TEXT_LENGTH),
-    notes: getFieldText(row, layout, 'notes'),
+    notes: readText('notes', MAX_TEXT_LENGTH),
   };
   const isStopValid = issues.length === 0;
 
@@ -110,13 +86,13 @@ function readDelivery(
   return { row, skipReason, issues, stop: isStopValid ? stop : null, cargo, hasShortenedText };
 }
 
-/** Returns a function that reads a row of `layout.dataRows`. */
+/** Returns a function that reads the rows of `layout.dataRows`. Call it in row order. */
 export function createRowReader(layout: SheetLayout): (row: SheetRow) => RowReading {
-  const marginRows = findMarginRows(layout);
+  const findSkipReason = createSkipReasonFinder(layout);
   return (row) => {
     const action = layout.selection.rowEdits.get(row.rowNumber)?.action;
     const isAccepted = action === 'include' || action === 'correct';
-    const skipReason = findSkipReason(row, layout) ?? marginRows.get(row) ?? null;
+    const skipReason = findSkipReason(row);
     const unreadRow = { row, skipReason, stop: null, cargo: null, hasShortenedText: false };
     if (skipReason && !isAccepted) return { ...unreadRow, issues: [] };
 

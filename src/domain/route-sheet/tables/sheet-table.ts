@@ -23,6 +23,7 @@ export interface SheetTable {
 
 /** How Excel is told to keep leading zeros: ="00417". */
 const QUOTED_TEXT_FORMULA = /^="([^"]*)"$/;
+const RULE_LINE = /^[-–—=_*~`+|: ]+$/;
 const INVISIBLE_CHARACTERS = /[\u200B\u2060\uFEFF]/g;
 
 function cleanCell(cell: Cell): Cell {
@@ -31,15 +32,16 @@ function cleanCell(cell: Cell): Cell {
   return unescapeFormula(text.replace(QUOTED_TEXT_FORMULA, '$1'));
 }
 
-/** Returns null for a row without a value. */
+/** Returns null for a row that is empty or only draws a line. */
 export function createSheetRow(rowNumber: number, rawCells: readonly Cell[]): SheetRow | null {
   const row = cleanRow({ rowNumber, cells: rawCells });
-  const valueCount = listRowValues(row).length;
+  const values = listRowValues(row);
+  const valueCount = values.length;
   if (valueCount > MAX_COLUMN_COUNT) {
     const message = `valueCount=${valueCount} exceeds ${MAX_COLUMN_COUNT}`;
     throw new SheetError('too-many-columns', message, rowNumber);
   }
-  return valueCount > 0 ? row : null;
+  return values.every((value) => RULE_LINE.test(value)) ? null : row;
 }
 
 export function listRowValues(row: SheetRow): string[] {

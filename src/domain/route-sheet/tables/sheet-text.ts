@@ -3,6 +3,7 @@ import { parse } from 'papaparse';
 
 import {
   countKnownHeaders,
+  findHeaderRow,
   HEADER_SEARCH_ROW_COUNT,
 } from '@/domain/route-sheet/headers/header-row';
 import { assertRowCount, SheetError } from '@/domain/route-sheet/sheet-error';
@@ -23,11 +24,13 @@ interface DelimiterFit {
 
 function measureFit(sample: string, delimiter: string): DelimiterFit {
   const { data } = parse<string[]>(sample, { delimiter, newline: '\n', skipEmptyLines: 'greedy' });
+  const rows = data.flatMap((cells, index) => createSheetRow(index + 1, cells) ?? []);
+  const headerRow = findHeaderRow({ name: '', format: 'delimited', rows });
   const splitRows = data.filter((cells) => cells.length > 1);
   const rowCounts = Object.values(countBy(splitRows, (cells) => cells.length));
   return {
     delimiter,
-    knownHeaderCount: Math.max(0, ...data.map(countKnownHeaders)),
+    knownHeaderCount: headerRow ? countKnownHeaders(headerRow) : 0,
     regularRowShare: Math.max(0, ...rowCounts) / Math.max(1, data.length),
   };
 }
@@ -74,7 +77,8 @@ function parseDelimitedText(text: string, delimiter: string): SheetTable {
 
 /** Reads CSV, TSV, cells copied from a spreadsheet, or a list with one stop per line. */
 export function parseSheetText(rawText: string): SheetTable {
-  const text = rawText.replace(/\r\n?/g, '\n');
+  // Every row then ends in LF. The CR of a CRLF is trimmed with the row's last cell.
+  const text = rawText.replace(/\r(?!\n)/g, '\n');
   const delimiter = findDelimiter(text);
   return delimiter === null ? parseStopList(text) : parseDelimitedText(text, delimiter);
 }
