@@ -47,7 +47,7 @@ const REFUSAL_MESSAGES: Record<SheetErrorCode, TitledMessage> = {
   },
   'unbalanced-quote': {
     title: 'A quotation mark is out of place',
-    message: 'A cell that starts with " must also end with it. Correct the row and try again.',
+    message: 'A cell that starts with " must also end with it.',
   },
   'unpacked-too-large': {
     title: 'The workbook is too large',
@@ -70,7 +70,7 @@ export function describeSheetError(error: unknown): TitledMessage {
   }
   const { title, message } = REFUSAL_MESSAGES[error.code];
   return {
-    title: error.rowNumber === null ? title : `${title} in row ${error.rowNumber}`,
-    message,
+    title,
+    message: error.rowNumber === null ? message : `${message} See row ${error.rowNumber}.`,
   };
 }

@@ -3,8 +3,9 @@ import { lowerFirst } from 'es-toolkit/string';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@/domain/limits';
 import { formatNumber } from '@/domain/numbers';
 import type { Question, Warning } from '@/domain/route-sheet/ambiguities';
+import { shortenText } from '@/domain/route-sheet/cells/shorten-text';
 import { getFieldText } from '@/domain/route-sheet/rows/field-text';
-import { shortenText, type RowIssue } from '@/domain/route-sheet/rows/row-reading';
+import type { RowIssue } from '@/domain/route-sheet/rows/row-reading';
 import type { SkipReason } from '@/domain/route-sheet/rows/skip-reasons';
 import type { SheetField, WeightBasis } from '@/domain/route-sheet/sheet-choices';
 import type { SheetLayout } from '@/domain/route-sheet/sheet-layout';
@@ -82,7 +83,7 @@ export function formatColumnTitles({ mapping }: SheetLayout, field: SheetField):
 }
 
 export function formatRowValues(row: SheetRow): string {
-  return joinDetails(...listRowValues(row)).replaceAll('\n', ' ');
+  return joinDetails(...listRowValues(row)).replace(/\s+/g, ' ');
 }
 
 /** "Row 2 is the depot". */

@@ -20,6 +20,7 @@ import { ReviewContext } from './review-context';
 import { PasteStep } from './source/paste-step';
 import { SourceStep } from './source/source-step';
 import { useExclusiveRunner } from './use-exclusive-runner';
+import { useTapGuard } from './use-tap-guard';
 
 /** The steps share one route, because none of them can be opened without the one before it. */
 export function RouteSheetImportScreen(): ReactElement {
@@ -33,6 +34,8 @@ export function RouteSheetImportScreen(): ReactElement {
   const [pastedText, setPastedText] = useState<string | null>(null);
   const [rowListKind, setRowListKind] = useState<RowListKind | null>(null);
   const [refusal, setRefusal] = useState<TitledMessage | null>(null);
+  // "Create plan" takes the position of the previous step's button, and must not get its second tap.
+  const [isTapGuarded, activateTapGuard] = useTapGuard();
   const isImportedRef = useRef(false);
 
   function openSource(read: () => Promise<void>): void {
@@ -45,6 +48,17 @@ export function RouteSheetImportScreen(): ReactElement {
   function changePastedText(text: string | null): void {
     setRefusal(null);
     setPastedText(text);
+  }
+
+  function reviewPastedText(text: string): void {
+    const planName = `Route ${formatDateTime(application.services.getCurrentTime())}`;
+    activateTapGuard();
+    openSource(() => store.openText(text, planName));
+  }
+
+  function closeRowList(): void {
+    activateTapGuard();
+    setRowListKind(null);
   }
 
   async function openPreviousStep(): Promise<void> {
@@ -74,9 +88,13 @@ export function RouteSheetImportScreen(): ReactElement {
     return (
       <ReviewContext value={{ ...sheet, store }}>
         {rowListKind ? (
-          <FlaggedRowsStep kind={rowListKind} onClose={() => setRowListKind(null)} />
+          <FlaggedRowsStep kind={rowListKind} onClose={closeRowList} />
         ) : (
-          <ReviewStep onOpenRowList={setRowListKind} leaveScreen={leaveScreen} />
+          <ReviewStep
+            isTapGuarded={isTapGuarded}
+            onOpenRowList={setRowListKind}
+            leaveScreen={leaveScreen}
+          />
         )}
       </ReviewContext>
     );
@@ -89,14 +107,12 @@ export function RouteSheetImportScreen(): ReactElement {
     );
   }
   if (pastedText !== null) {
-    const readPastedText = (): Promise<void> =>
-      store.openText(pastedText, `Route ${formatDateTime(application.services.getCurrentTime())}`);
     return (
       <PasteStep
         text={pastedText}
         refusal={refusal}
         onChangeText={changePastedText}
-        onSubmit={() => openSource(readPastedText)}
+        onSubmit={() => reviewPastedText(pastedText)}
       />
     );
   }

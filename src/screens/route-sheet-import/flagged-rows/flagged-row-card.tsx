@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -66,7 +67,14 @@ function RowActions({ flaggedRow, onCorrect }: FlaggedRowCardProps): ReactElemen
   const { status, issues } = flaggedRow;
   const { rowNumber } = flaggedRow.row;
   const editRow = (edit: RowEdit | null): void => store.editRows([rowNumber], edit);
-  const correctLabel = `Correct row ${rowNumber}`;
+  const correctButton = (
+    <Button
+      variant="secondary"
+      icon={Pencil}
+      label={`Correct row ${rowNumber}`}
+      onPress={onCorrect}
+    />
+  );
   const skipLabel = `Skip row ${rowNumber}`;
 
   if (status === 'invalid') {
@@ -79,12 +87,12 @@ function RowActions({ flaggedRow, onCorrect }: FlaggedRowCardProps): ReactElemen
             onPress={() => editRow({ action: 'skip' })}
           />
         }
-        primary={<Button label={correctLabel} onPress={onCorrect} />}
+        primary={correctButton}
       />
     );
   }
   if (status === 'corrected' || issues.length > 0) {
-    return <Button variant="secondary" label={correctLabel} onPress={onCorrect} />;
+    return correctButton;
   }
   return status === 'included' ? (
     <Button variant="secondary" label={skipLabel} onPress={() => editRow(null)} />

@@ -48,7 +48,6 @@ export function FlaggedRowsStep({ kind, onClose }: FlaggedRowsStepProps): ReactE
       footer={
         invalidRowNumbers.length > 0 ? (
           <Button
-            variant="secondary"
             label={`Skip ${formatCount(invalidRowNumbers.length, 'row')}`}
             onPress={skipInvalidRows}
           />

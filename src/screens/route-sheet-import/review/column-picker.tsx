@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
 import { CheckboxRow } from '@/components/checkbox-row';
 import { RowText } from '@/components/menu-row';
 import { ChoiceSheet } from '@/components/overlays/choice-sheet';
-import { Sheet, SheetBody } from '@/components/overlays/sheet';
+import { Sheet } from '@/components/overlays/sheet';
 import { Row } from '@/components/stack';
+import { VirtualList } from '@/components/virtual-list';
+import { shortenText } from '@/domain/route-sheet/cells/shorten-text';
 import type { SheetColumn } from '@/domain/route-sheet/columns/sheet-columns';
-import { shortenText } from '@/domain/route-sheet/rows/row-reading';
 import {
   assignColumns,
   MULTI_COLUMN_FIELDS,
@@ -17,14 +19,17 @@ import {
 import { useReview } from '@/screens/route-sheet-import/review-context';
 import { FIELD_LABELS } from '@/screens/route-sheet-import/review-messages';
 import { joinDetails } from '@/ui/format/phrases';
-import { SCREEN_GUTTER } from '@/ui/tokens';
+import { SCREEN_GUTTER, spacing } from '@/ui/tokens';
 
 const SAMPLE_COUNT = 3;
 const MAX_SAMPLES_LENGTH = 44;
+const ROW_HEIGHT = 62;
+/** The sheet's title, its button and the gap above it. */
+const RESERVED_HEIGHT = 190;
 
 function formatSamples({ sampleValues }: SheetColumn): string {
   const samples = joinDetails(...[...new Set(sampleValues)].slice(0, SAMPLE_COUNT));
-  return shortenText(samples.replaceAll('\n', ' '), MAX_SAMPLES_LENGTH);
+  return shortenText(samples.replace(/\s+/g, ' '), MAX_SAMPLES_LENGTH);
 }
 
 interface ColumnPickerProps {
@@ -34,6 +39,8 @@ interface ColumnPickerProps {
 
 export function ColumnPicker({ field, onClose }: ColumnPickerProps): ReactElement {
   const { review, store } = useReview();
+  const insets = useSafeAreaInsets();
+  const maxListHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
   const { columns, mapping, selection } = review.layout;
   const selectedIndexes = mapping[field].map((column) => column.index);
 
@@ -69,25 +76,37 @@ export function ColumnPicker({ field, onClose }: ColumnPickerProps): ReactElemen
     <Sheet
       title={`Columns for ${FIELD_LABELS[field]}`}
       subtitle="They are joined in the order that you tick them"
+      hasOwnScroll
       onClose={onClose}
     >
-      {columns.map((column) => (
-        <Row key={column.index} style={styles.row}>
-          <CheckboxRow
-            label={column.title}
-            description={formatSamples(column)}
-            checked={selectedIndexes.includes(column.index)}
-            onPress={() => toggleIndex(column.index)}
-          >
-            <RowText title={column.title} description={formatSamples(column)} />
-          </CheckboxRow>
-        </Row>
-      ))}
-      <SheetBody>
+      <View style={{ height: Math.min(columns.length * ROW_HEIGHT, maxListHeight) }}>
+        <VirtualList
+          data={columns}
+          keyExtractor={(column) => String(column.index)}
+          contentContainerStyle={styles.listContent}
+          renderItem={({ item: column }) => (
+            <Row style={styles.row}>
+              <CheckboxRow
+                label={column.title}
+                description={formatSamples(column)}
+                checked={selectedIndexes.includes(column.index)}
+                onPress={() => toggleIndex(column.index)}
+              >
+                <RowText title={column.title} description={formatSamples(column)} />
+              </CheckboxRow>
+            </Row>
+          )}
+        />
+      </View>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
         <Button label="Done" onPress={onClose} />
-      </SheetBody>
+      </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingRight: SCREEN_GUTTER } });
+const styles = StyleSheet.create({
+  listContent: { paddingHorizontal: 0, paddingBottom: 0 },
+  row: { paddingRight: SCREEN_GUTTER },
+  footer: { paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.sm },
+});

@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Badge, FragileBadge } from '@/components/badge';
@@ -93,33 +93,45 @@ function StopRow({ row, onPress }: { row: StopPreviewRow; onPress: () => void })
   const { stop, position, isExisting, isExpanded } = row;
   const totals = formatDraftTotals(stop.items, useSetting('unitSystem'));
   const isLast = !isExpanded || stop.items.length === 0;
+  const isExpandable = stop.items.length > 0 || stop.notes !== null;
+  const summary = (
+    <>
+      <StopNumber value={position} />
+      <Column fill>
+        <AppText variant="label">{stop.name}</AppText>
+        {stop.address !== null && stop.address !== stop.name && (
+          <AppText variant="detail" color="textMedium" numberOfLines={isExpanded ? undefined : 2}>
+            {stop.address}
+          </AppText>
+        )}
+        <Row wrap>
+          <AppText variant="detail" color="textLow">
+            {totals}
+          </AppText>
+          {isExisting && <Badge label="Existing stop" tone="info" />}
+        </Row>
+        {isExpanded && stop.notes !== null && <IconText icon={StickyNote} text={stop.notes} />}
+      </Column>
+    </>
+  );
   return (
     <CardRow isFirst isLast={isLast} style={isLast && styles.cardEnd}>
-      <Touchable
-        aria-label={`Stop ${position}, ${stop.name}`}
-        aria-expanded={isExpanded}
-        accessibilityHint={joinDetails(stop.address, totals, isExpanded && stop.notes)}
-        onPress={() => onPress()}
-        style={rowStyles.row}
-      >
-        <StopNumber value={position} />
-        <Column fill>
-          <AppText variant="label">{stop.name}</AppText>
-          {stop.address !== null && stop.address !== stop.name && (
-            <AppText variant="detail" color="textMedium" numberOfLines={isExpanded ? undefined : 1}>
-              {stop.address}
-            </AppText>
-          )}
-          <Row wrap>
-            <AppText variant="detail" color="textLow">
-              {totals}
-            </AppText>
-            {isExisting && <Badge label="Existing stop" tone="info" />}
-          </Row>
-          {isExpanded && stop.notes !== null && <IconText icon={StickyNote} text={stop.notes} />}
-        </Column>
-        <Icon source={isExpanded ? ChevronUp : ChevronDown} color="textLow" />
-      </Touchable>
+      {isExpandable ? (
+        <Touchable
+          aria-label={`Stop ${position}, ${stop.name}`}
+          aria-expanded={isExpanded}
+          accessibilityHint={joinDetails(stop.address, totals, isExpanded && stop.notes)}
+          onPress={() => onPress()}
+          style={rowStyles.row}
+        >
+          {summary}
+          <Icon source={isExpanded ? ChevronUp : ChevronDown} color="textLow" />
+        </Touchable>
+      ) : (
+        <View accessible style={rowStyles.row}>
+          {summary}
+        </View>
+      )}
     </CardRow>
   );
 }

@@ -25,6 +25,7 @@ function getButtonLabel({ drafts, addition }: Destination): string {
 
 interface ReviewFooterProps {
   destination: Destination;
+  isTapGuarded: boolean;
   onShowQuestions: () => void;
   onShowProblems: () => void;
   leaveScreen: (navigate: () => void) => void;
@@ -33,6 +34,7 @@ interface ReviewFooterProps {
 /** The confirming button. While something is unresolved, it leads there and writes nothing. */
 export function ReviewFooter({
   destination,
+  isTapGuarded,
   onShowQuestions,
   onShowProblems,
   leaveScreen,
@@ -97,7 +99,7 @@ export function ReviewFooter({
       {saveError !== null && <Notice tone="error" title="Could not save" message={saveError} />}
       <Button
         label={getButtonLabel(destination)}
-        disabled={progress !== null || destination.drafts.length === 0}
+        disabled={isTapGuarded || progress !== null || destination.drafts.length === 0}
         onPress={submitImport}
       />
     </>

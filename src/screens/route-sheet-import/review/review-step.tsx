@@ -28,11 +28,16 @@ import { ReviewPicker, type PickerRequest } from './review-picker';
 import { useDestination } from './use-destination';
 
 interface ReviewStepProps {
+  isTapGuarded: boolean;
   onOpenRowList: (kind: RowListKind) => void;
   leaveScreen: (navigate: () => void) => void;
 }
 
-export function ReviewStep({ onOpenRowList, leaveScreen }: ReviewStepProps): ReactElement {
+export function ReviewStep({
+  isTapGuarded,
+  onOpenRowList,
+  leaveScreen,
+}: ReviewStepProps): ReactElement {
   const { source, review } = useReview();
   const destination = useDestination();
   const { isWide } = useWindowLayout();
@@ -89,6 +94,7 @@ export function ReviewStep({ onOpenRowList, leaveScreen }: ReviewStepProps): Rea
       footer={
         <ReviewFooter
           destination={destination}
+          isTapGuarded={isTapGuarded}
           onShowQuestions={() => listRef.current?.scrollToTop()}
           onShowProblems={() => onOpenRowList('invalid')}
           leaveScreen={leaveScreen}

@@ -40,7 +40,7 @@ export function PasteStep({ text, refusal, onChangeText, onSubmit }: PasteStepPr
           label="Stops in driving order"
           value={text}
           onChangeText={onChangeText}
-          error={refusal ? `${refusal.title}. ${refusal.message}` : undefined}
+          error={refusal?.message}
           placeholder={PLACEHOLDER}
           multiline
           autoFocus

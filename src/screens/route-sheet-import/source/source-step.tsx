@@ -2,6 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -18,6 +19,7 @@ import type { TitledMessage } from '@/screens/route-sheet-import/refusal-message
 import { useExclusiveRunner } from '@/screens/route-sheet-import/use-exclusive-runner';
 import { useTargetPlan } from '@/screens/route-sheet-import/use-target-plan';
 import { describeDeviceError } from '@/ui/error-messages';
+import { spacing } from '@/ui/tokens';
 
 import { ExampleSheet } from './example-sheet';
 import { buildTemplateFile } from './template-file';
@@ -59,7 +61,7 @@ export function SourceStep({ refusal, onChooseFile, onPaste }: SourceStepProps):
     >
       <ScrollContent>
         <ExampleSheet />
-        <Column gap="xs">
+        <Column gap="xs" style={styles.introduction}>
           <AppText role="heading" variant="title">
             Use the sheet you already have
           </AppText>
@@ -89,3 +91,5 @@ export function SourceStep({ refusal, onChooseFile, onPaste }: SourceStepProps):
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { paddingTop: spacing.sm } });
