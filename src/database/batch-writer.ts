@@ -78,7 +78,8 @@ export class BatchWriter {
       await writeJournal(storage, rollback);
       await applyJournal(storage, rollback);
     };
-    const commit = { planIndex, removedIds: difference(storedIds, planIndex), restoredIds: [] };
+    const replacedIds = replaceAll ? difference(storedIds, writtenIds) : [];
+    const commit: Journal = { planIndex, removedIds: replacedIds, restoredIds: [] };
     await writeJournal(storage, commit);
 
     this.pendingRecovery = () => applyJournal(storage, commit);

@@ -39,7 +39,7 @@ test('a downloaded backup undoes a later merge, also after a reload', async ({ p
   expect(JSON.parse((await downloadBackup(page)).content).plans).toEqual(plans);
 });
 
-test('a reload during a backup preview returns to the plan list', async ({ page }) => {
+test('opening the backup import without a click returns to the plan list', async ({ page }) => {
   await launchApp(page, { url: '/import/backup' });
 
   await expect(locateControl(page, 'button', 'Create plan')).toBeVisible();

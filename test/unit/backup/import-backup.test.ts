@@ -68,6 +68,15 @@ describe('Merge', () => {
 });
 
 describe('Replace all', () => {
+  it('removes a plan that a failed write stored without the app knowing', async () => {
+    const application = await launchWithData();
+    application.storage.values.set('plan:other', JSON.stringify(otherPlan));
+
+    await importBackup(application, buildBackup(plan), 'replace');
+
+    expect(await readPlansAfterRestart(application)).toEqual([plan]);
+  });
+
   it('leaves only the keys of the imported plans, and the settings', async () => {
     const application = await launchWithData({
       plans: [markAllLoaded(plan), otherPlan],
