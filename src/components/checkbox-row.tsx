@@ -12,9 +12,6 @@ const MARKER_SLOT_WIDTH = BOX_SIZE + 2 * spacing.lg;
 const MIN_ROW_HEIGHT = 62;
 
 interface CheckboxRowProps {
-  label: string;
-  /** Read by screen readers after the name and the state. */
-  description: string;
   checked: boolean;
   expanded?: boolean;
   onPress: () => void;
@@ -23,10 +20,8 @@ interface CheckboxRowProps {
   children: ReactNode;
 }
 
-/** The whole row is the checkbox. */
+/** The whole row is the checkbox, and its text is the checkbox's name. */
 export function CheckboxRow({
-  label,
-  description,
   checked,
   expanded,
   onPress,
@@ -48,10 +43,9 @@ export function CheckboxRow({
       </View>
       <Touchable
         role={marker ? 'button' : 'checkbox'}
-        aria-label={label}
+        namedByContent
         aria-checked={marker ? undefined : checked}
         aria-expanded={expanded}
-        accessibilityHint={description}
         onPress={() => onPress()}
         style={styles.row}
       >

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '@/ui/window-layout';
+
 import { AppText } from './app-text';
 import { Row } from './stack';
 
@@ -11,10 +13,11 @@ interface FigureRowProps {
 
 /** Uppercase captions over bold figures. */
 export function FigureRow({ figures, onPanel }: FigureRowProps): ReactElement {
+  const { isNarrow } = useWindowLayout();
   return (
     <Row wrap>
       {figures.map(({ caption, value }) => (
-        <View key={caption} accessible style={styles.figure}>
+        <View key={caption} style={[styles.figure, { minWidth: isNarrow ? '22%' : '29%' }]}>
           <AppText variant="caption" color={onPanel ? 'panelCaption' : 'textLow'}>
             {caption}
           </AppText>
@@ -28,5 +31,5 @@ export function FigureRow({ figures, onPanel }: FigureRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: { minWidth: '29%', maxWidth: '100%', gap: 2, paddingRight: 6 },
+  figure: { maxWidth: '100%', gap: 2 },
 });

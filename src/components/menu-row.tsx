@@ -50,13 +50,7 @@ export function MenuRow({
   ...touchableProps
 }: MenuRowProps): ReactElement {
   return (
-    <Touchable
-      {...touchableProps}
-      aria-label={title}
-      accessibilityHint={description ?? undefined}
-      onPress={() => onPress()}
-      style={rowStyles.row}
-    >
+    <Touchable {...touchableProps} namedByContent onPress={() => onPress()} style={rowStyles.row}>
       {leading}
       <RowText title={title} description={description} titleColor={titleColor} />
       {trailing}

@@ -9,10 +9,11 @@ import {
 
 import { MIN_TOUCH_SIZE } from '@/ui/tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  'aria-label': string;
-  style?: StyleProp<ViewStyle>;
-}
+/** A row of text is named by that text, so that a screen reader reads all of it. */
+type AccessibleName = { 'aria-label': string } | { namedByContent: true };
+
+export type TouchableProps = Omit<PressableProps, 'style'> &
+  AccessibleName & { style?: StyleProp<ViewStyle> };
 
 /** The base of every control: a role, a name, a 48 dp target and feedback while pressed. */
 export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactElement {

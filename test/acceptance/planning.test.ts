@@ -63,6 +63,6 @@ it('loads a heavy fragile item after a light non-fragile item, and says why', as
   await pressControl('tab', 'Loading');
 
   expect(listRowNames('loading-row')).toEqual(['1. Towels', '2. Mirror']);
-  const fragileRow = within(getControl('button', '2. Mirror'));
+  const fragileRow = within(getControl('button', 'Mirror'));
   expect(fragileRow.getByText('Stop 1 of 1 · 50 kg · fragile – loaded later')).toBeOnTheScreen();
 });

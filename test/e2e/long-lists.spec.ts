@@ -78,9 +78,11 @@ test('opens the unload checklist at the next stop', async ({ page }) => {
 test('follows a row that is moved to a distant position', async ({ page }) => {
   await launchApp(page, { plans, url: '/plan/largest/loading' });
 
-  await clickButton(page, `1. ${labels[0]}`, 'Move to position…');
+  await clickButton(page, labels[0] ?? '', 'Move to position…');
   await fillField(page, /^Position/, '400');
   await clickButton(page, 'Move');
 
-  await expect(locateControl(page, 'button', `400. ${labels[0]}`)).toBeInViewport({ ratio: 1 });
+  await expect(
+    locateControl(page, 'button', `Reorder ${labels[0]}, number 400 of 500`),
+  ).toBeInViewport({ ratio: 1 });
 });

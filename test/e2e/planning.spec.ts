@@ -20,7 +20,7 @@ async function saveAndAddAnother(page: Page, firstFieldLabel: string) {
 }
 
 async function dragRow(page: Page, rowName: string, distancePx: number) {
-  const handle = locateControl(page, 'button', `Reorder ${rowName}`);
+  const handle = locateControl(page, 'button', new RegExp(`^Reorder ${rowName}`));
   await handle.hover();
   const { x, y, width, height } = await handle.evaluate((element) =>
     element.getBoundingClientRect().toJSON(),
@@ -82,7 +82,7 @@ test('reorders stops by dragging', async ({ page }) => {
 
   await dragRow(page, 'Corner Bakery', 170);
 
-  await expect(locateControl(page, 'button', 'Stop 3, Corner Bakery')).toBeVisible();
+  await expect(locateControl(page, 'button', 'Reorder Corner Bakery, number 3 of 5')).toBeVisible();
 });
 
 test('reorders the loading sequence by dragging', async ({ page }) => {
@@ -90,7 +90,7 @@ test('reorders the loading sequence by dragging', async ({ page }) => {
 
   await dragRow(page, 'Water packs', -160);
 
-  await expect(locateControl(page, 'button', '2. Water packs')).toBeVisible();
+  await expect(locateControl(page, 'button', 'Reorder Water packs, number 2 of 14')).toBeVisible();
   await expect(locateText(page, 'Custom order')).toBeVisible();
 });
 

@@ -27,7 +27,7 @@ async function openNewCargo(label: string, unitSystem: 'metric' | 'imperial' = '
 it('stores every field', async () => {
   const readCargo = await openNewCargo('Glasses');
 
-  await pressButton('Stop: A');
+  await pressButton('Stop: 1 A');
   await pressControl('radio', 'B');
   await enterText('Unit weight', '6,25');
   await pressButton('Increase quantity');
@@ -99,7 +99,7 @@ it('shows the line weight while typing', async () => {
 
 it('keeps only the stop for the next item after "Save and add another"', async () => {
   const readCargo = await openNewCargo('First');
-  await pressButton('Stop: A');
+  await pressButton('Stop: 1 A');
   await pressControl('radio', 'B');
   await enterText('Unit weight', '5');
 
@@ -182,7 +182,7 @@ it('asks for a stop first in a plan without stops, then continues to the cargo',
   await enterText('Name', 'Bakery');
   await pressButton('Save');
 
-  expect(getControl('button', 'Stop: Bakery')).toBeOnTheScreen();
+  expect(getControl('button', 'Stop: 1 Bakery')).toBeOnTheScreen();
 });
 
 it('explains the limit instead of opening the editor for a 501st item', async () => {

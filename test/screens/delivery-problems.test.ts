@@ -120,7 +120,7 @@ describe('for a whole stop', () => {
     await pressButton('Edit the stop’s problem');
     await pressButton('Remove problem');
 
-    expect(getControl('button', 'Corner Bakery')).toHaveTextContent(/3 items · 96 kg$/);
+    expect(getControl('button', 'Corner Bakery')).toHaveTextContent(/3 items · 96 kgNext stop$/);
   });
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPlanRecord } from '@test/support/builders';
-import { enterText, pressButton, renderPlan, submitText } from '@test/support/render-app';
+import { enterText, getText, pressButton, renderPlan, submitText } from '@test/support/render-app';
 
 const SEARCH_LABEL = 'Label, tag or stop';
 
@@ -36,7 +36,7 @@ describe.each([
   ])('finds cargo by %s', async (_field, query, expectedName) => {
     await enterText(SEARCH_LABEL, query);
 
-    expect(screen.getByRole('checkbox')).toHaveAccessibleName(expectedName);
+    expect(getText(screen.getByRole('checkbox'), 0)).toBe(expectedName);
   });
 
   it('ticks a single exact match on Enter and clears the field', async () => {

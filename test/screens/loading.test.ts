@@ -36,8 +36,8 @@ it('explains the three rules', async () => {
 it('warns on the blocked row only', async () => {
   await renderPlan(readSamplePlan('custom'), 'loading');
 
-  expect(getControl('button', '1. Piano')).toHaveTextContent(/Behind 1 item for a later stop/);
-  expect(getControl('button', '2. Books')).not.toHaveTextContent(/Behind/);
+  expect(getControl('button', 'Piano')).toHaveTextContent(/Behind 1 item for a later stop/);
+  expect(getControl('button', 'Books')).not.toHaveTextContent(/Behind/);
 });
 
 it('announces a move', async () => {
@@ -63,7 +63,7 @@ it('withdraws a move whose write fails', async () => {
 describe('move to position', () => {
   async function moveLastRowTo(position: string) {
     await renderPlan(buildThreeStopPlan(), 'loading');
-    await pressButton('3. Box A');
+    await pressButton('Box A');
     await pressButton('Move to position…');
     await enterText(/^Position/, position);
     await pressButton('Move');

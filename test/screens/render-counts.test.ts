@@ -1,19 +1,26 @@
-import * as checkboxRowModule from '@/components/checkbox-row';
-import * as dragHandleModule from '@/components/reorderable/drag-handle';
+import type { NamedExoticComponent } from 'react';
+
+import { ChecklistItemRow } from '@/screens/checklist/checklist-item-row';
+import { LoadingRow } from '@/screens/loading-tab/loading-row';
+import { UnloadStopRow } from '@/screens/unload-checklist/unload-stop-row';
 import { readSamplePlan } from '@test/support/builders';
 import { pressButton, pressControl, renderPlan } from '@test/support/render-app';
 
-// Each checklist row renders one CheckboxRow, and each reorderable row renders one DragHandle.
-const checkboxRowSpy = jest.spyOn(checkboxRowModule, 'CheckboxRow');
-const dragHandleSpy = jest.spyOn(dragHandleModule, 'DragHandle');
+function spyOnRender<Props>(component: NamedExoticComponent<Props>) {
+  // A memoized component keeps its render function in `type`, which React's typings omit.
+  return jest.spyOn(component as unknown as { type: (props: Props) => unknown }, 'type');
+}
+
+const itemRowSpy = spyOnRender(ChecklistItemRow);
+const stopRowSpy = spyOnRender(UnloadStopRow);
+const loadingRowSpy = spyOnRender(LoadingRow);
 
 async function listRowsRenderedBy(interact: () => Promise<void>) {
-  checkboxRowSpy.mockClear();
-  dragHandleSpy.mockClear();
+  for (const spy of [itemRowSpy, stopRowSpy, loadingRowSpy]) spy.mockClear();
   await interact();
   return [
-    ...checkboxRowSpy.mock.calls.map(([props]) => props.label),
-    ...dragHandleSpy.mock.calls.map(([props]) => props.rowName),
+    ...[...itemRowSpy.mock.calls, ...loadingRowSpy.mock.calls].map(([{ item }]) => item.label),
+    ...stopRowSpy.mock.calls.map(([{ stop }]) => stop.name),
   ].sort();
 }
 
@@ -23,7 +30,7 @@ it('renders only the ticked row on a load tick', async () => {
 
   const renderedRows = await listRowsRenderedBy(() => pressControl('checkbox', 'Clay pots × 10'));
 
-  expect(renderedRows).toEqual(['Clay pots × 10']);
+  expect(renderedRows).toEqual(['Clay pots']);
 });
 
 it('renders only the ticked row, its stop and the rows behind it on an unload tick', async () => {
@@ -32,7 +39,7 @@ it('renders only the ticked row, its stop and the rows behind it on an unload ti
 
   const renderedRows = await listRowsRenderedBy(() => pressControl('checkbox', 'Butter × 3'));
 
-  expect(renderedRows).toEqual(['Butter × 3', 'Corner Bakery', 'Flour sacks × 3']);
+  expect(renderedRows).toEqual(['Butter', 'Corner Bakery', 'Flour sacks']);
 });
 
 it('renders only the two swapped rows on a move', async () => {

@@ -28,11 +28,11 @@ it('adds several stops in a row, in order', async () => {
 it('shows an edited address in the list', async () => {
   await renderPlan(buildThreeStopPlan(), 'stops');
 
-  await pressButton('Stop 2, B');
+  await pressButton('B');
   await enterText('Address (optional)', '2 Quay Street');
   await pressButton('Save');
 
-  expect(getControl('button', 'Stop 2, B')).toHaveTextContent(/2 Quay Street1 item · 10 kg/);
+  expect(getControl('button', 'B')).toHaveTextContent(/2 Quay Street1 item · 10 kg/);
 });
 
 it('refuses an address over 1,000 characters', async () => {
@@ -69,19 +69,19 @@ it('blocks deleting a stop that has cargo, and shows the count', async () => {
 it('deletes a stop after its cargo is moved to another', async () => {
   await renderPlan(buildThreeStopPlan(), 'stops');
 
-  await pressButton('Stop 1, A');
+  await pressButton('A');
   await pressButton('Move cargo to another stop');
   await pressControl('radio', 'C');
   await pressButton('Delete stop');
 
   expect(listRowNames('stop-row')).toEqual(['Stop 1, B', 'Stop 2, C']);
-  expect(getControl('button', 'Stop 2, C')).toHaveTextContent(/2 items/);
+  expect(getControl('button', 'C')).toHaveTextContent(/2 items/);
 });
 
 it('moves a stop with an accessibility action, and reports the new loading order', async () => {
   await renderPlan(buildThreeStopPlan(), 'stops');
 
-  await fireEventAsync(getControl('button', 'Reorder A'), 'accessibilityAction', {
+  await fireEventAsync(getControl('button', /^Reorder A/), 'accessibilityAction', {
     nativeEvent: { actionName: 'moveDown' },
   });
   await advanceTime();

@@ -7,6 +7,7 @@ import { readStoredPlans } from '@test/support/fake-services';
 import {
   advanceTime,
   getControl,
+  getText,
   pressButton,
   pressControl,
   renderPlan,
@@ -27,14 +28,14 @@ it('highlights the next stop, with its address and notes', async () => {
   await renderPlan(planAtSecondStop, 'unload-checklist');
 
   expect(getControl('button', 'Riverside Hotel')).toHaveTextContent(
-    /Next stop2 Quay Street, service yardRing at the kitchen door/,
+    /2 Quay Street, service yardRing at the kitchen door.*Next stop/,
   );
 });
 
 it('lists the items of the next stop only, nearest the door first', async () => {
   await renderPlan(readSamplePlan('tuesday'), 'unload-checklist');
 
-  const itemNames = screen.getAllByRole('checkbox').map((row) => row.props.accessibilityLabel);
+  const itemNames = screen.getAllByRole('checkbox').map((row) => getText(row, 0));
 
   expect(itemNames).toEqual(['Egg trays × 4', 'Butter × 3', 'Flour sacks × 3']);
 });

@@ -57,8 +57,12 @@ export function failStorageWrites(page: Page) {
   });
 }
 
+/** Matches a control's name or, for a control that is named by its content, one of its texts. */
 export function locateControl(page: Page, role: Role, name: string | RegExp) {
-  return page.getByRole(role, { name, exact: true });
+  const namedByContent = page.getByRole(role).and(page.locator(':not([aria-label])'));
+  return page
+    .getByRole(role, { name, exact: true })
+    .or(namedByContent.filter({ has: page.getByText(name, { exact: true }) }));
 }
 
 /** Ignores the screens that stay mounted behind the current one. */

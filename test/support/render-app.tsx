@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/app-providers';
@@ -55,11 +55,12 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
-/** Matches the accessible name only; `getByRole` also matches any text inside a control. */
+/** Matches a control's label or, for a control that is named by its content, one of its texts. */
 export function getControl(role: string, name: string | RegExp) {
-  const [control, ...others] = screen
-    .getAllByLabelText(name)
-    .filter((element) => element.props.role === role);
+  const [control, ...others] = [
+    ...screen.queryAllByLabelText(name).filter((element) => element.props.role === role),
+    ...screen.queryAllByRole(role, { name }).filter((element) => !element.props.accessibilityLabel),
+  ];
   if (!control || others.length > 0) {
     throw new Error(`Expected exactly one control with role=${role} and name=${name}`);
   }
@@ -85,10 +86,20 @@ function getCellIndex(element: Element | null): number {
   return element ? (element.props.index ?? getCellIndex(element.parent)) : 0;
 }
 
+export function getText(element: Element, index: number) {
+  return within(element).getAllByText(/./)[index]?.props.children;
+}
+
+const ROW_NAME_GETTERS = {
+  'plan-card': (row: Element) => getText(row, 0),
+  'stop-row': (row: Element) => `Stop ${getText(row, 0)}, ${getText(row, 1)}`,
+  'loading-row': (row: Element) => `${getText(row, 0)}. ${getText(row, 1)}`,
+};
+
 /** Returns the names of the rows with `testId` in display order; recycling changes the tree order. */
-export function listRowNames(testId: 'plan-card' | 'stop-row' | 'loading-row'): string[] {
+export function listRowNames(testId: keyof typeof ROW_NAME_GETTERS): string[] {
   return screen
     .queryAllByTestId(testId)
     .sort((left, right) => getCellIndex(left) - getCellIndex(right))
-    .map((row) => row.props.accessibilityLabel);
+    .map(ROW_NAME_GETTERS[testId]);
 }

@@ -7,6 +7,7 @@ import { Snackbar } from '@/components/overlays/snackbar';
 import { Column } from '@/components/stack';
 import { createStyleHook } from '@/ui/theme';
 import { MAX_COLUMN_WIDTH, SCREEN_GUTTER, spacing } from '@/ui/tokens';
+import { useWindowLayout } from '@/ui/window-layout';
 
 interface ScreenBodyProps {
   /** Stays below the content and above the keyboard. */
@@ -39,17 +40,20 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-/** Content with its footer, floating button and snackbar. A tab sets `aboveTabBar`. */
+/** Content with its footer, floating button and snackbar. A tab sets `isTab`. */
 export function ScreenBody({
   footer,
   floatingButton,
-  aboveTabBar = false,
+  isTab = false,
   children,
-}: ScreenBodyProps & { aboveTabBar?: boolean }): ReactElement {
+}: ScreenBodyProps & { isTab?: boolean }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = aboveTabBar ? 0 : insets.bottom;
-  const keyboardOffset = { opened: bottomInset };
+  // In a wide window the tabs are a rail at the side.
+  const { isWide } = useWindowLayout();
+  const isAboveTabBar = isTab && !isWide;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const keyboardOffset = { opened: Math.max(0, bottomInset - spacing.md) };
   return (
     <View style={styles.frame}>
       <Column fill>
@@ -67,7 +71,12 @@ export function ScreenBody({
       {footer && (
         <KeyboardStickyView
           offset={keyboardOffset}
-          style={[styles.footer, !aboveTabBar && { paddingBottom: bottomInset + spacing.md }]}
+          style={[
+            styles.footer,
+            { marginLeft: -insets.left, paddingLeft: insets.left },
+            { marginRight: -insets.right, paddingRight: insets.right },
+            !isAboveTabBar && { paddingBottom: Math.max(bottomInset, spacing.md) },
+          ]}
         >
           <View style={styles.footerContent}>{footer}</View>
         </KeyboardStickyView>

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_COLUMN_WIDTH, SCREEN_GUTTER, spacing } from '@/ui/tokens';
 
-/** Lets the last row of a list scroll clear of the floating button or the snackbar. */
-const LIST_END_CLEARANCE = 88;
+/** Lets the end of the content scroll clear of the floating button or the snackbar. */
+const END_CLEARANCE = 88;
 
 const CENTERED_COLUMN: ViewStyle = {
   flexGrow: 1,
@@ -16,7 +16,7 @@ const CENTERED_COLUMN: ViewStyle = {
 
 export function useListPadding(): ViewStyle {
   const insets = useSafeAreaInsets();
-  return { paddingHorizontal: SCREEN_GUTTER, paddingBottom: insets.bottom + LIST_END_CLEARANCE };
+  return { paddingHorizontal: SCREEN_GUTTER, paddingBottom: insets.bottom + END_CLEARANCE };
 }
 
 /** The content style of a scrolling, centered column. */
@@ -27,7 +27,7 @@ export function useColumnStyle(): ViewStyle {
     gap: spacing.md,
     paddingHorizontal: SCREEN_GUTTER,
     paddingTop: spacing.xs,
-    paddingBottom: insets.bottom + spacing.xl,
+    paddingBottom: insets.bottom + END_CLEARANCE,
   };
 }
 

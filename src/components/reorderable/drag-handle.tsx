@@ -26,8 +26,7 @@ export function DragHandle({
 }: DragHandleProps): ReactElement {
   return (
     <Touchable
-      aria-label={`Reorder ${rowName}`}
-      accessibilityHint={`Number ${position} of ${rowCount}`}
+      aria-label={`Reorder ${rowName}, number ${position} of ${rowCount}`}
       accessibilityActions={[
         ...(position > 1 ? [{ name: 'moveUp', label: 'Move up' }] : []),
         ...(position < rowCount ? [{ name: 'moveDown', label: 'Move down' }] : []),

@@ -27,7 +27,7 @@ export function StopField({ control, stops }: StopFieldProps): ReactElement {
   return (
     <FieldFrame label="Stop">
       <Touchable
-        aria-label={`Stop: ${selectedStop.name}`}
+        aria-label={`Stop: ${selectedStop.position} ${selectedStop.name}`}
         onPress={() => setIsPickerOpen(true)}
         style={styles.button}
       >

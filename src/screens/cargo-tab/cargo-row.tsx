@@ -35,8 +35,7 @@ export function CargoRow({ item, isFirst, isLast, unitSystem }: CargoRowProps): 
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
       <Touchable
-        aria-label={item.label}
-        accessibilityHint={joinDetails(lineWeight, description, item.fragile && 'fragile')}
+        namedByContent
         onPress={() =>
           router.navigate(buildPlanHref(item.planId, 'cargo-editor', { itemId: item.id }))
         }

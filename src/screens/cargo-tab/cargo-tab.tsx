@@ -50,7 +50,7 @@ export function CargoTab(): ReactElement {
 
   if (record.cargo.length === 0) {
     return (
-      <ScreenBody aboveTabBar>
+      <ScreenBody isTab>
         <NoCargoState title="No cargo yet" message="Add what you deliver at each stop." />
       </ScreenBody>
     );
@@ -65,7 +65,7 @@ export function CargoTab(): ReactElement {
 
   return (
     <ScreenBody
-      aboveTabBar
+      isTab
       floatingButton={
         <Button variant="floating" label="Add cargo" icon={Plus} onPress={openNewCargo} />
       }

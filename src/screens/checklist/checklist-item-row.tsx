@@ -16,7 +16,6 @@ import { IconText } from '@/components/icon-text';
 import { Column, Row } from '@/components/stack';
 import type { CargoItem } from '@/domain/model';
 import { formatItemTitle } from '@/ui/format/cargo';
-import { joinDetails } from '@/ui/format/phrases';
 
 interface ChecklistItemRowProps extends Pick<
   CardRowProps,
@@ -54,8 +53,6 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
   return (
     <CardRow {...cardProps} style={styles.row}>
       <CheckboxRow
-        label={title}
-        description={joinDetails(details, item.fragile && 'fragile', problem)}
         checked={checked}
         marker={markers[variant]}
         onPress={() => (variant === 'checkbox' ? onToggle(item) : onOpenMenu(item))}

@@ -28,10 +28,11 @@ import { useOrderActions } from './use-order-actions';
 
 interface LoadingListProps {
   record: PlanRecord;
-  footer: ReactNode;
+  listFooter: ReactNode;
+  sidebarFooter: ReactNode;
 }
 
-export function LoadingList({ record, footer }: LoadingListProps): ReactElement {
+export function LoadingList({ record, listFooter, sidebarFooter }: LoadingListProps): ReactElement {
   const unitSystem = useSetting('unitSystem');
   const { isWide } = useWindowLayout();
   const { applyEdit } = usePlanEdits();
@@ -69,7 +70,14 @@ export function LoadingList({ record, footer }: LoadingListProps): ReactElement 
   );
 
   return (
-    <SplitView sidebar={<PlanOverview onSelectSegment={scrollToSegment} />}>
+    <SplitView
+      sidebar={
+        <>
+          <PlanOverview onSelectSegment={scrollToSegment} />
+          {sidebarFooter}
+        </>
+      }
+    >
       <ReorderableList
         ref={listRef}
         rows={sequence}
@@ -111,7 +119,7 @@ export function LoadingList({ record, footer }: LoadingListProps): ReactElement 
                 onPress={() => setIsRulesSheetOpen(true)}
               />
             )}
-            {footer}
+            {listFooter}
           </>
         }
       />

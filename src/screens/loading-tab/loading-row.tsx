@@ -17,7 +17,6 @@ import type { CargoItem } from '@/domain/model';
 import { formatNumber } from '@/domain/numbers';
 import type { UnitSystem } from '@/domain/units';
 import { formatBlockedWarning, formatLoadingReason } from '@/ui/format/cargo';
-import { formatCount, joinDetails } from '@/ui/format/phrases';
 import { MIN_TOUCH_SIZE, spacing } from '@/ui/tokens';
 
 interface LoadingRowProps extends SequenceEntry {
@@ -47,6 +46,7 @@ export const LoadingRow = memo(function LoadingRow({
   const warning = blockerCount > 0 && formatBlockedWarning(blockerCount);
   return (
     <CardRow
+      testID="loading-row"
       isFirst={loadNumber === 1}
       isLast={loadNumber === itemCount}
       highlighted={highlighted}
@@ -61,13 +61,7 @@ export const LoadingRow = memo(function LoadingRow({
       >
         <LoadNumber value={loadNumber} />
       </DragHandle>
-      <Touchable
-        testID="loading-row"
-        aria-label={`${loadNumber}. ${item.label}`}
-        accessibilityHint={joinDetails(formatCount(item.quantity, 'piece'), reason, warning)}
-        onPress={() => onOpenMenu(item)}
-        style={styles.content}
-      >
+      <Touchable namedByContent onPress={() => onOpenMenu(item)} style={styles.content}>
         <Row wrap style={styles.title}>
           <AppText variant="label">{item.label}</AppText>
           <AppText variant="detailStrong" color="textMedium">

@@ -28,7 +28,7 @@ export function LoadingTab(): ReactElement {
 
   if (record.cargo.length === 0) {
     return (
-      <ScreenBody aboveTabBar>
+      <ScreenBody isTab>
         <NoCargoState
           title="Nothing to load yet"
           message="Add cargo, and the loading order appears here, with the reason for each row."
@@ -37,11 +37,11 @@ export function LoadingTab(): ReactElement {
     );
   }
 
-  // Without a footer, the button floats and the disclaimer ends the list.
-  const hasFooter = !isShort && !isWide;
+  // In a small window the button floats, and the disclaimer ends the list.
+  const isFloating = isShort && !isWide;
   const checklistButton = (
     <Button
-      variant={hasFooter ? 'primary' : 'floating'}
+      variant={isFloating ? 'floating' : 'primary'}
       icon={PackageCheck}
       label={CHECKLIST_LABELS[getPlanStatus(record)]}
       onPress={() => router.navigate(buildPlanHref(record.plan.id, 'load-checklist'))}
@@ -52,20 +52,23 @@ export function LoadingTab(): ReactElement {
       {SHORT_DISCLAIMER}
     </AppText>
   );
+  const actionArea = (
+    <>
+      {checklistButton}
+      {disclaimer}
+    </>
+  );
   return (
     <ScreenBody
-      aboveTabBar
-      floatingButton={!hasFooter && checklistButton}
-      footer={
-        hasFooter && (
-          <>
-            {checklistButton}
-            {disclaimer}
-          </>
-        )
-      }
+      isTab
+      floatingButton={isFloating && checklistButton}
+      footer={!isShort && !isWide && actionArea}
     >
-      <LoadingList record={record} footer={!hasFooter && disclaimer} />
+      <LoadingList
+        record={record}
+        listFooter={isFloating && disclaimer}
+        sidebarFooter={actionArea}
+      />
     </ScreenBody>
   );
 }

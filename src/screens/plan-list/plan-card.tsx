@@ -17,7 +17,7 @@ import { useCurrentDay } from '@/hooks/use-current-day';
 import { PlanFigures } from '@/screens/shared/plan-figures';
 import { buildPlanHref } from '@/screens/shared/plan-routes';
 import { formatRelativeDate } from '@/ui/format/dates';
-import { formatCount, formatProgress, joinDetails } from '@/ui/format/phrases';
+import { formatProgress, joinDetails } from '@/ui/format/phrases';
 import { spacing } from '@/ui/tokens';
 
 import { SearchMatchLine } from './search-match-line';
@@ -44,15 +44,7 @@ export function PlanCard({ plan, query, onOpenMenu }: PlanCardProps): ReactEleme
     <CardRow isFirst isLast style={styles.card}>
       <Touchable
         testID="plan-card"
-        aria-label={plan.name}
-        accessibilityHint={joinDetails(
-          plan.archived && 'Archived',
-          statusBadge.label,
-          plan.vehicle,
-          formatCount(plan.stopCount, 'stop'),
-          progress,
-          updated,
-        )}
+        namedByContent
         onPress={() => router.navigate(buildPlanHref(plan.id, 'stops'))}
         onLongPress={() => onOpenMenu(plan)}
         style={styles.content}

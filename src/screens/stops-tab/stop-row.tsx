@@ -11,7 +11,6 @@ import { Column } from '@/components/stack';
 import { Touchable } from '@/components/touchable';
 import type { Stop } from '@/domain/model';
 import { buildPlanHref } from '@/screens/shared/plan-routes';
-import { joinDetails } from '@/ui/format/phrases';
 
 interface StopRowProps {
   stop: Stop;
@@ -39,8 +38,7 @@ export function StopRow({
     >
       <Touchable
         testID="stop-row"
-        aria-label={`Stop ${stop.position}, ${stop.name}`}
-        accessibilityHint={joinDetails(stop.address, cargoTotals)}
+        namedByContent
         onPress={() =>
           router.navigate(buildPlanHref(stop.planId, 'stop-editor', { stopId: stop.id }))
         }

@@ -18,7 +18,7 @@ export function StopsTab(): ReactElement {
 
   if (stops.length === 0) {
     return (
-      <ScreenBody aboveTabBar>
+      <ScreenBody isTab>
         <EmptyState
           icon={MapPin}
           title="No stops yet"
@@ -39,7 +39,7 @@ export function StopsTab(): ReactElement {
   }
   return (
     <ScreenBody
-      aboveTabBar
+      isTab
       floatingButton={
         <Button variant="floating" label="Add stop" icon={Plus} onPress={openNewStop} />
       }

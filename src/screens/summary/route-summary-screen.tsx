@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
+import { ButtonRow } from '@/components/button-row';
 import { Panel } from '@/components/card';
 import { FigureRow } from '@/components/figure-row';
 import { IconButton } from '@/components/icon-button';
@@ -35,6 +36,8 @@ export function RouteSummaryScreen(): ReactElement {
   const { plan, stops, cargo } = record;
   const { groups, isFinished } = calculateUnloadProgress(record);
   const finishedStopCount = stops.filter((stop) => stop.unloaded).length;
+  const countItems = ({ countPieces }: SummarySection): number =>
+    cargo.filter((item) => countPieces(item) > 0).length;
   const shareButton = (
     <IconButton
       icon={Share}
@@ -46,12 +49,14 @@ export function RouteSummaryScreen(): ReactElement {
     <Screen
       header={<Header title="Route summary" subtitle={plan.name} actions={shareButton} />}
       footer={
-        <>
-          {cargo.some((item) => countUndeliveredPieces(item) > 0) && (
-            <FollowUpButton record={record} />
-          )}
-          <Button label="Show all plans" onPress={() => router.dismissTo('/')} />
-        </>
+        <ButtonRow
+          secondary={
+            cargo.some((item) => countUndeliveredPieces(item) > 0) && (
+              <FollowUpButton record={record} />
+            )
+          }
+          primary={<Button label="Done" onPress={() => router.dismissTo('/')} />}
+        />
       }
     >
       <SummaryList
@@ -73,10 +78,11 @@ export function RouteSummaryScreen(): ReactElement {
             </View>
             <FigureRow
               onPanel
-              figures={[DELIVERED, ON_BOARD, NOT_LOADED].map(({ title, countPieces }) => ({
-                caption: title,
-                value: cargo.filter((item) => countPieces(item) > 0).length,
-              }))}
+              figures={[
+                { caption: 'Delivered', value: countItems(DELIVERED) },
+                { caption: 'On board', value: countItems(ON_BOARD) },
+                { caption: 'Not loaded', value: countItems(NOT_LOADED) },
+              ]}
             />
           </Panel>
         }

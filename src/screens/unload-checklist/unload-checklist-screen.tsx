@@ -16,7 +16,7 @@ import { NoCargoState } from '@/screens/plan-detail/no-cargo-state';
 import { buildPlanHref } from '@/screens/shared/plan-routes';
 
 import { UnloadList } from './unload-list';
-import { ChecklistModeSwitch, UnloadPanel } from './unload-overview';
+import { ChecklistModeSwitch, UnloadPanel, UnloadProgressLine } from './unload-overview';
 import { buildUnloadRows, findStopRowIndex, type UnloadRow } from './unload-rows';
 import { useUnloadActions } from './use-unload-actions';
 
@@ -74,14 +74,14 @@ export function UnloadChecklistScreen(): ReactElement {
       finder={finder}
       overview={
         <>
-          <UnloadPanel {...panelProps} showsProgress showsDiagram />
+          <UnloadPanel {...panelProps} showsProgress />
           {modeSwitch}
         </>
       }
-      compactOverview={<UnloadPanel {...panelProps} showsProgress />}
+      compactOverview={<UnloadProgressLine progress={progress} />}
       overviewRemainder={
         <>
-          <UnloadPanel {...panelProps} showsDiagram />
+          <UnloadPanel {...panelProps} />
           {modeSwitch}
         </>
       }

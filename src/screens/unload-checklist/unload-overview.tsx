@@ -23,21 +23,19 @@ const MODE_OPTIONS = [
 interface UnloadPanelProps {
   progress: UnloadProgress;
   showsProgress?: boolean;
-  showsDiagram?: boolean;
   onSelectStop: (stop: Stop) => void;
 }
 
 export function UnloadPanel({
   progress,
   showsProgress,
-  showsDiagram,
   onSelectStop,
 }: UnloadPanelProps): ReactElement | null {
-  const segments = showsDiagram ? buildUnloadingSegments(progress.sequence, progress.nextStop) : [];
+  const segments = buildUnloadingSegments(progress.sequence, progress.nextStop);
   if (!showsProgress && segments.length === 0) return null;
   return (
     <Panel>
-      {showsProgress && <UnloadProgressLine progress={progress} />}
+      {showsProgress && <UnloadProgressLine progress={progress} onPanel />}
       {segments.length > 0 && (
         <View>
           <VehicleDiagram segments={segments} onSelectSegment={({ stop }) => onSelectStop(stop)} />
@@ -48,12 +46,17 @@ export function UnloadPanel({
   );
 }
 
-function UnloadProgressLine({ progress }: { progress: UnloadProgress }): ReactElement {
+interface UnloadProgressLineProps {
+  progress: UnloadProgress;
+  onPanel?: boolean;
+}
+
+export function UnloadProgressLine({ progress, onPanel }: UnloadProgressLineProps): ReactElement {
   const unitSystem = useSetting('unitSystem');
   if (progress.sequence.length === 0) {
     return (
       <ProgressLine
-        onPanel
+        onPanel={onPanel}
         doneCount={progress.groups.filter(({ stop }) => stop.unloaded).length}
         totalCount={progress.groups.length}
         participle="visited"
@@ -63,7 +66,7 @@ function UnloadProgressLine({ progress }: { progress: UnloadProgress }): ReactEl
   }
   return (
     <ProgressLine
-      onPanel
+      onPanel={onPanel}
       doneCount={progress.unloadedCount}
       totalCount={progress.sequence.length}
       participle="unloaded"

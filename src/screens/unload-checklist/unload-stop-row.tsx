@@ -15,7 +15,6 @@ import { IconText } from '@/components/icon-text';
 import { IconMarker, StopNumber } from '@/components/markers';
 import { Column, Row } from '@/components/stack';
 import type { Stop } from '@/domain/model';
-import { joinDetails } from '@/ui/format/phrases';
 import { spacing } from '@/ui/tokens';
 
 import type { StopStatus } from './unload-rows';
@@ -44,14 +43,6 @@ export const UnloadStopRow = memo(function UnloadStopRow(props: UnloadStopRowPro
       style={[styles.row, !props.isTopRow && styles.spaced]}
     >
       <CheckboxRow
-        label={stop.name}
-        description={joinDetails(
-          isNext ? 'Next stop' : `Stop ${stop.position}`,
-          stop.address,
-          stop.notes,
-          statusText,
-          warning,
-        )}
         checked={stop.unloaded}
         expanded={isCheckbox ? undefined : isExpanded}
         marker={isCheckbox ? undefined : <StopMarker {...props} />}
@@ -60,13 +51,11 @@ export const UnloadStopRow = memo(function UnloadStopRow(props: UnloadStopRowPro
         }
       >
         <Column fill style={[styles.text, cargoState === 'none' && styles.textWithoutButton]}>
-          <Row wrap style={styles.title}>
-            <Row style={styles.name}>
-              {isCheckbox && <StopNumber small value={stop.position} highlighted={isNext} />}
-              <AppText variant="heading">{stop.name}</AppText>
-            </Row>
-            {isNext && <Badge tone="info" label="Next stop" />}
+          <Row>
+            {isCheckbox && <StopNumber small value={stop.position} highlighted={isNext} />}
+            <AppText variant="heading">{stop.name}</AppText>
           </Row>
+
           {stop.address ? (
             <AppText variant="detail" color="textLow" numberOfLines={maxLineCount}>
               {stop.address}
@@ -75,9 +64,12 @@ export const UnloadStopRow = memo(function UnloadStopRow(props: UnloadStopRowPro
           {stop.notes ? (
             <IconText icon={StickyNote} text={stop.notes} numberOfLines={maxLineCount} />
           ) : null}
-          <AppText variant="detailStrong" color="textMedium">
-            {statusText}
-          </AppText>
+          <Row style={styles.status}>
+            <AppText variant="detailStrong" color="textMedium">
+              {statusText}
+            </AppText>
+            {isNext && <Badge tone="info" label="Next stop" />}
+          </Row>
           {warning !== null && <IconText icon={TriangleAlert} color="warning" text={warning} />}
         </Column>
       </CheckboxRow>
@@ -112,8 +104,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   spaced: { marginTop: 10 },
   text: { gap: 1 },
-  name: { maxWidth: '100%' },
   textWithoutButton: { paddingRight: spacing.lg },
   // As tall as the badge, so that the row keeps its height when the badge moves on.
-  title: { justifyContent: 'space-between', rowGap: 0, minHeight: 22 },
+  status: { justifyContent: 'space-between', minHeight: 22 },
 });

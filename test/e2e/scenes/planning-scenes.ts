@@ -57,9 +57,14 @@ const EDITOR_SCENES: Scene[] = [
     },
   },
   buildClickScene('stop-editor-first', '/plan/empty/cargo', 'Add cargo'),
-  buildClickScene('stop-editor-typical', '/plan/tuesday/stops', 'Stop 2, Riverside Hotel'),
+  buildClickScene('stop-editor-typical', '/plan/tuesday/stops', 'Riverside Hotel'),
   buildClickScene('stop-editor-longest', '/plan/longest/stop-editor?stopId=stop-1'),
-  buildClickScene('stop-editor-move-cargo', '/plan/tuesday/stops', /^Stop 2/, /^Move cargo/),
+  buildClickScene(
+    'stop-editor-move-cargo',
+    '/plan/tuesday/stops',
+    'Riverside Hotel',
+    /^Move cargo/,
+  ),
   {
     name: 'stop-editor-suggestions',
     plans,
@@ -108,7 +113,7 @@ export const PLANNING_SCENES: Scene[] = [
     plans: [customPlan],
   },
   buildClickScene('loading-rules', '/plan/tuesday/loading', 'How this order works'),
-  buildClickScene('loading-row-menu', '/plan/tuesday/loading', '2. Fence panels'),
-  buildClickScene('loading-move', '/plan/tuesday/loading', '2. Fence panels', 'Move to position…'),
+  buildClickScene('loading-row-menu', '/plan/tuesday/loading', 'Fence panels'),
+  buildClickScene('loading-move', '/plan/tuesday/loading', 'Fence panels', 'Move to position…'),
   ...EDITOR_SCENES,
 ];

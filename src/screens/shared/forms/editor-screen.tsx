@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/button';
@@ -7,7 +8,9 @@ import { Header } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { useColumnStyle } from '@/components/layout/scroll-content';
 import { Notice } from '@/components/notice';
-import { Column } from '@/components/stack';
+import { Column, Row } from '@/components/stack';
+import { spacing } from '@/ui/tokens';
+import { useWindowLayout } from '@/ui/window-layout';
 
 /** The footer's padding, plus room for the focused field's error message. */
 const FIELD_CLEARANCE = 64;
@@ -18,7 +21,6 @@ interface EditorScreenProps {
   saveError: string | null;
   onSave: () => void;
   onSaveAndAddAnother?: () => void;
-  headerActions?: ReactNode;
   children: ReactNode;
 }
 
@@ -28,33 +30,41 @@ export function EditorScreen({
   saveError,
   onSave,
   onSaveAndAddAnother,
-  headerActions,
   children,
 }: EditorScreenProps): ReactElement {
   const columnStyle = useColumnStyle();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isWide, isShort } = useWindowLayout();
+  // On a phone in landscape, a footer above the keyboard would leave no room for the field.
+  const hasHeaderButtons = isWide && isShort;
+
+  const saveButton = <Button label="Save" onPress={onSave} style={styles.saveButton} />;
+  const addAnotherButton = onSaveAndAddAnother && (
+    <Button variant="secondary" label="Save and add another" onPress={onSaveAndAddAnother} />
+  );
+  const headerButtons = (
+    <Row style={styles.headerButtons}>
+      {addAnotherButton}
+      {saveButton}
+    </Row>
+  );
+  const footer = (
+    <Column gap="sm" onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      {saveError !== null && <Notice tone="error" title="Could not save" message={saveError} />}
+      {!hasHeaderButtons && <ButtonRow secondary={addAnotherButton} primary={saveButton} />}
+    </Column>
+  );
   return (
     <Screen
       header={
-        <Header title={title} subtitle={subtitle} navigation="cancel" actions={headerActions} />
+        <Header
+          title={title}
+          subtitle={subtitle}
+          navigation="cancel"
+          actions={hasHeaderButtons && headerButtons}
+        />
       }
-      footer={
-        <Column gap="sm" onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-          {saveError !== null && <Notice tone="error" title="Could not save" message={saveError} />}
-          <ButtonRow
-            secondary={
-              onSaveAndAddAnother && (
-                <Button
-                  variant="secondary"
-                  label="Save and add another"
-                  onPress={onSaveAndAddAnother}
-                />
-              )
-            }
-            primary={<Button label="Save" onPress={onSave} />}
-          />
-        </Column>
-      }
+      footer={(!hasHeaderButtons || saveError !== null) && footer}
     >
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_CLEARANCE}
@@ -66,3 +76,8 @@ export function EditorScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  saveButton: { minWidth: 84 },
+  headerButtons: { paddingRight: spacing.md },
+});
