@@ -38,15 +38,18 @@ export const MULTI_COLUMN_FIELDS: readonly SheetField[] = [
 export const SIZE_FIELDS: readonly SheetField[] = ['length', 'width', 'height', 'dimensions'];
 export const NUMBER_FIELDS: readonly SheetField[] = ['quantity', 'weight', ...SIZE_FIELDS];
 
+export const WEIGHT_BASES = ['piece', 'row'] as const;
+export const DECIMAL_SEPARATORS = ['.', ','] as const;
+
 /** Only what the user chose. Everything else is suggested again for each file. */
 export const sheetChoicesSchema = v.object({
   /** Column indexes. An empty list leaves the field out. */
   columnIndexes: v.record(v.picklist(SHEET_FIELDS), v.array(v.number())),
   areColumnsConfirmed: v.boolean(),
-  weightBasis: v.nullable(v.picklist(['piece', 'row'])),
+  weightBasis: v.nullable(v.picklist(WEIGHT_BASES)),
   weightUnitSymbol: v.nullable(v.string()),
   lengthUnitSymbol: v.nullable(v.string()),
-  decimalSeparator: v.nullable(v.picklist(['.', ','])),
+  decimalSeparator: v.nullable(v.picklist(DECIMAL_SEPARATORS)),
 });
 
 export type SheetChoices = v.InferOutput<typeof sheetChoicesSchema>;

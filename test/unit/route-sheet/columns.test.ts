@@ -94,6 +94,18 @@ it.each([
     },
   },
   {
+    source: 'a planner that calls a stop "Location"',
+    header: 'Location,Location ID,Address',
+    row: 'Net Loft,L1,7 Pier Road',
+    expected: { stopName: 'Location', address: 'Address' },
+  },
+  {
+    source: 'a load planning list',
+    header: 'name,length,priority,stop',
+    row: 'Crate,120,High,2',
+    expected: { label: 'name', length: 'length', stopOrder: 'stop' },
+  },
+  {
     source: 'a routing data set',
     header: 'CUST NO.,XCOORD.,YCOORD.,DEMAND,READY TIME',
     row: '2,45,68,10,912',
@@ -201,6 +213,15 @@ it.each([
 
   expect(review.questions).toEqual([{ kind: 'columns', isAnswered: false }]);
   expect(review.layout.dataRows).toHaveLength(1);
+});
+
+it('guesses the address, and not the town or the time, in a sheet without a header', async () => {
+  const review = await reviewLines(
+    '1,9:00 AM,250 S 500 E,Eastport,ME',
+    '2,9:30 AM,7 Pier Road,Eastport,ME',
+  );
+
+  expect(getMappedHeaders(review)).toEqual({ address: 'Column C' });
 });
 
 it('asks for the stop column when nothing identifies a stop', async () => {

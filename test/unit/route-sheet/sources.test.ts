@@ -57,6 +57,16 @@ describe('delimited text', () => {
     expect(listDraftStops(review)).toMatchObject([{ address: '1 Slip Lane, Eastport' }]);
   });
 
+  it('finds the header below a row of labelled values', async () => {
+    const review = await reviewLines(
+      'Driver:,Ana,Vehicle:,Transit,Route:,North',
+      'Name,Address',
+      'Cafe,1 Slip Lane',
+    );
+
+    expect(listDraftStopNames(review)).toEqual(['Cafe']);
+  });
+
   it('counts titles and empty rows in row numbers', async () => {
     const review = await reviewLines('Friday', '', 'Stop,Cargo,Qty', '', 'Cafe,Oil,many');
 

@@ -82,10 +82,13 @@ function pickVehicleColumns(
   return pairCount > vehicleCount ? [vehicle, route] : [vehicle];
 }
 
-/** In "Destination, Name, Qty, Weight", the name is the cargo's. */
+/** In "Destination, Name, Weight" and in "Sequence, Name, Length", the name is the cargo's. */
 function pickCargoNameColumn(columns: readonly SheetColumn[]): SheetColumn[] {
   const hasRole = (...roles: ColumnRole[]): boolean => pickColumn(columns, ...roles).length > 0;
-  if (!hasRole('destination') || !hasRole('quantity', 'weight', 'length')) return [];
+  const describesCargo = hasRole('destination')
+    ? hasRole('quantity', 'weight', 'length')
+    : hasRole('stopOrder') && hasRole('length') && !hasRole('street');
+  if (!describesCargo) return [];
   return pickColumn(
     columns.filter((column) => column.headerWords.length === 1),
     'name',

@@ -1,4 +1,4 @@
-import { minBy, sortBy } from 'es-toolkit/array';
+import { compact, minBy, sortBy } from 'es-toolkit/array';
 
 import {
   BILLING_WORDS,
@@ -7,12 +7,13 @@ import {
 } from '@/domain/route-sheet/headers/header-qualifiers';
 import { ADDRESS_ROLES, type ColumnRole } from '@/domain/route-sheet/headers/header-synonyms';
 
-import { hasHeaderWord, isMostly, type SheetColumn } from './sheet-columns';
+import { hasHeaderWord, isMostly, isNumeric, type SheetColumn } from './sheet-columns';
 
 /** Whose name or address a column holds. The lowest rank wins. */
 const PARTY_RANKS = { delivery: 0, unspecified: 1, billing: 2, pickup: 3 };
 const NAME_ROLES: readonly (ColumnRole | null)[] = ['stopName', 'name', 'lastName', 'firstName'];
 const STOP_WORDS = ['stop', 'stops', 'stopp', 'halt', 'arret', 'parada', 'paragem'];
+const TIME_OF_DAY = /\d:\d\d/;
 const STREET_LINE_ROLES: readonly (ColumnRole | null)[] = ['street', 'houseNumber'];
 /** A name column with a smaller share of the fullest one's values is optional, like "Company". */
 const MIN_NAME_FILL_RATIO = 0.8;
@@ -70,6 +71,7 @@ function suggestPartyName(columns: readonly SheetColumn[]): SheetColumn[] {
   const [nameColumn] = sortBy(candidates, [
     getPartyRank,
     (column) => column.valueCount < maxValueCount * MIN_NAME_FILL_RATIO,
+    // "Shipping company" can be the carrier.
     (column) => hasHeaderWord(column, ['company']) && getPartyRank(column) === PARTY_RANKS.delivery,
     (column) => hasHeaderWord(column, ['contact']),
     (column) => NAME_ROLES.indexOf(column.role),
@@ -92,47 +94,57 @@ interface StopColumns {
 
 function matchStopHeaders(columns: readonly SheetColumn[]): StopColumns {
   const destinations = columns.filter((column) => column.role === 'destination');
-  const stopColumn = destinations.find((column) => hasHeaderWord(column, STOP_WORDS));
+  const textDestinations = destinations.filter(
+    (column) => !isMostly(column.sampleValues, isNumeric),
+  );
+  const stopColumn = textDestinations.find((column) => hasHeaderWord(column, STOP_WORDS));
   const partyName = stopColumn ? [stopColumn] : suggestPartyName(columns);
   const stopName = partyName.length > 0 ? partyName : destinations.slice(0, 1);
 
   const addressParts = suggestAddressParts(columns);
-  if (addressParts.some((part) => part.role === 'street'))
-    return { stopName, address: addressParts };
+  const location = findPartyColumn(columns, 'location');
+  if (addressParts.some((part) => part.role === 'street')) {
+    return {
+      stopName: stopName.length > 0 ? stopName : compact([location]),
+      address: addressParts,
+    };
+  }
 
-  const place =
-    destinations.find((column) => !stopName.includes(column)) ??
-    findPartyColumn(columns, 'location');
-  if (place) return { stopName, address: [place, ...addressParts] };
+  const addressColumn = textDestinations.find((column) => !stopName.includes(column)) ?? location;
+  if (addressColumn) return { stopName, address: [addressColumn, ...addressParts] };
 
   // A town alone does not tell two customers apart.
   const stopId = findPartyColumn(columns, 'stopId');
-  return { stopName: stopName.length === 0 && stopId ? [stopId] : stopName, address: addressParts };
+  return { stopName: stopName.length > 0 ? stopName : compact([stopId]), address: addressParts };
+}
+
+function resemblesAddress(text: string): boolean {
+  return /\d/.test(text) && /\s/.test(text);
 }
 
 function guessFromValues(columns: readonly SheetColumn[]): StopColumns {
+  const maxValueCount = Math.max(...columns.map((column) => column.valueCount));
   const textColumns = columns.filter(
-    ({ role, sampleValues }) =>
-      role === null && isMostly(sampleValues, (value) => /\p{L}{2}/u.test(value)),
+    ({ role, sampleValues, valueCount }) =>
+      role === null &&
+      valueCount > maxValueCount / 2 &&
+      isMostly(sampleValues, (value) => /\p{L}.*\p{L}/u.test(value) && !TIME_OF_DAY.test(value)),
   );
-  const addressColumn = textColumns.find(({ sampleValues }) =>
-    isMostly(
-      sampleValues,
-      (value) => /\d/.test(value) && /\s/.test(value) && /\p{L}{3}/u.test(value),
-    ),
+  const addressColumn = textColumns.find((column) =>
+    isMostly(column.sampleValues, resemblesAddress),
   );
-  // The columns after an address tend to be its town and region.
-  const nameColumn = addressColumn
-    ? textColumns.find(
-        (column) =>
-          column.index < addressColumn.index ||
-          (column !== addressColumn && textColumns.length === 2),
-      )
-    : (textColumns[0] ?? findPartyColumn(columns, 'rowId'));
-  return {
-    stopName: nameColumn ? [nameColumn] : [],
-    address: addressColumn ? [addressColumn] : [],
-  };
+  if (!addressColumn) {
+    return {
+      stopName: compact([textColumns[0] ?? findPartyColumn(columns, 'rowId')]),
+      address: [],
+    };
+  }
+  // Several columns after an address tend to be its town and region.
+  const otherColumns = textColumns.filter((column) => column !== addressColumn);
+  const nameColumn = otherColumns.find(
+    (column) => column.index < addressColumn.index || otherColumns.length === 1,
+  );
+  return { stopName: compact([nameColumn]), address: [addressColumn] };
 }
 
 /**
@@ -152,6 +164,9 @@ export function suggestStopColumns(
     );
     return { ...deliveryStop, isGuessed };
   }
+  // Numbers identify stops well enough, and any other text column would be a poor name.
+  if (findPartyColumn(columns, 'stopOrder')) return { ...deliveryStop, isGuessed: false };
+
   const otherStop = matchStopHeaders(columns);
   const guessedStop = isFound(otherStop) ? otherStop : guessFromValues(columns);
   return { ...guessedStop, isGuessed: isFound(guessedStop) };

@@ -23,7 +23,11 @@ const MAX_SIGNATURE_LENGTH = 4_000;
 /** Counts the different roles that the cells would have as headers. Numbers count against them. */
 export function countKnownHeaders(row: SheetRow): number {
   const texts = listRowValues(row);
-  const roleCount = new Set(texts.flatMap((text) => matchHeader(text)?.role ?? [])).size;
+  // "Driver:" before "Ana" labels a value in a row of metadata.
+  const headers = texts.filter(
+    (text, index) => !text.endsWith(':') || texts[index + 1]?.endsWith(':') !== false,
+  );
+  const roleCount = new Set(headers.flatMap((text) => matchHeader(text)?.role ?? [])).size;
   // A data row can hold a word such as "Parcel", and a header row a year.
   const isDataRow = roleCount > 0 && roleCount < 3 && texts.some((text) => /^\s*\d/.test(text));
   return isDataRow ? roleCount - 1 : roleCount;
