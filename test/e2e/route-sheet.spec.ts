@@ -35,6 +35,6 @@ test('the review of 20,000 rows renders only the stops near the screen', async (
   await pickFile(page, 'Choose file', 'Year.csv', generateSheetCsv(4_000, 5));
 
   await expect(locateControl(page, 'button', 'Create 40 plans')).toBeEnabled();
-  await expect(locateControl(page, 'button', 'Stop 1, Customer 1')).toBeAttached();
-  expect(await locateControl(page, 'button', /^Stop \d+,/).count()).toBeLessThan(50);
+  await expect(locateControl(page, 'button', 'Customer 2')).toBeAttached();
+  expect(await locateControl(page, 'button', /^Customer \d+$/).count()).toBeLessThan(50);
 });

@@ -203,7 +203,7 @@ describe('adding to a plan', () => {
     const services = await openImportFromPlan();
     await chooseFile(services, 'two-vehicles.csv');
 
-    await pressButton('Add to: 2 new plans');
+    await pressButton('2 new plans');
     await pressControl('radio', /Van 2/);
     await confirmImport('Add to plan');
 

@@ -24,15 +24,13 @@ describe('choices', () => {
   it('shows each mapped column with a value from a delivery row', async () => {
     await openReview('harbour-friday.csv');
 
-    expect(getControl('button', 'Address: Street + Town')).toHaveTextContent(
-      /7 Pier Road, Eastport/,
-    );
+    expect(getControl('button', 'Street + Town')).toHaveTextContent(/7 Pier Road, Eastport/);
   });
 
   it('shows the cargo of a stop', async () => {
     await openReview('harbour-friday.csv');
 
-    await pressButton('Stop 1, The Net Loft');
+    await pressButton('3 items · 182 kg');
 
     expect(screen.getByText('Potatoes × 4')).toBeOnTheScreen();
   });
@@ -87,10 +85,10 @@ describe('choices', () => {
   it('takes the header row that the user chooses', async () => {
     await openReview('Friday.csv', 'Gavėjas;Adresas\nCafe;1 Slip Lane');
 
-    await pressButton('Header row: None');
+    await pressButton('Header row');
     await pressControl('radio', 'Row 1');
 
-    expect(getControl('button', 'Stop: Gavėjas')).toHaveTextContent(/Cafe/);
+    expect(getControl('button', 'Gavėjas')).toHaveTextContent(/Cafe/);
   });
 
   it('imports the worksheet that the user chooses', async () => {

@@ -42,10 +42,10 @@ export const FIELD_LABELS: Record<SheetField, string> = {
   rowType: 'Row type',
 };
 
-export const WEIGHT_BASIS_OPTIONS: readonly { value: WeightBasis; label: string }[] = [
-  { value: 'piece', label: 'Per piece' },
-  { value: 'row', label: 'For the whole row' },
-];
+export const WEIGHT_BASIS_LABELS: Record<WeightBasis, string> = {
+  piece: 'Per piece',
+  row: 'For the whole row',
+};
 
 const SKIP_REASON_PHRASES: Record<SkipReason, string> = {
   break: 'is a break',
@@ -117,7 +117,7 @@ export function describeQuestion(question: Question): TitledMessage {
     case 'columns':
       return {
         title: 'Are the columns right?',
-        message: 'No header says where the deliveries go, so the columns below are a guess.',
+        message: 'No header says where the deliveries go, so the columns are a guess.',
       };
     case 'weight-basis':
       return {

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -70,7 +69,7 @@ function RowActions({ flaggedRow, onCorrect }: FlaggedRowCardProps): ReactElemen
   const correctButton = (
     <Button
       variant="secondary"
-      icon={Pencil}
+
       label={`Correct row ${rowNumber}`}
       onPress={onCorrect}
     />

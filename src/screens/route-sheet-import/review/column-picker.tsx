@@ -75,7 +75,7 @@ export function ColumnPicker({ field, onClose }: ColumnPickerProps): ReactElemen
   return (
     <Sheet
       title={`Columns for ${FIELD_LABELS[field]}`}
-      subtitle="They are joined in the order that you tick them"
+      subtitle="Joined in the order you tick them"
       hasOwnScroll
       onClose={onClose}
     >
@@ -87,8 +87,6 @@ export function ColumnPicker({ field, onClose }: ColumnPickerProps): ReactElemen
           renderItem={({ item: column }) => (
             <Row style={styles.row}>
               <CheckboxRow
-                label={column.title}
-                description={formatSamples(column)}
                 checked={selectedIndexes.includes(column.index)}
                 onPress={() => toggleIndex(column.index)}
               >

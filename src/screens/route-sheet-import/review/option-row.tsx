@@ -35,12 +35,7 @@ export function OptionRow({
   );
   return (
     <CardRow {...cardProps}>
-      <Touchable
-        aria-label={`${label}: ${value}`}
-        accessibilityHint={detail}
-        onPress={() => onPress()}
-        style={rowStyles.row}
-      >
+      <Touchable namedByContent onPress={() => onPress()} style={rowStyles.row}>
         {!isNarrow && labelText}
         <Column fill>
           {isNarrow && labelText}

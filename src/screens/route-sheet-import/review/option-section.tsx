@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { SectionHeader } from '@/components/section-header';
 import { SegmentedControl } from '@/components/segmented-control';
-import { SIZE_FIELDS } from '@/domain/route-sheet/sheet-choices';
+import { SIZE_FIELDS, WEIGHT_BASES } from '@/domain/route-sheet/sheet-choices';
 import type { LayoutOption } from '@/domain/route-sheet/sheet-layout';
 import type { Unit } from '@/domain/units';
 import { useReview } from '@/screens/route-sheet-import/review-context';
 import {
   formatRowValues,
   formatUnitName,
-  WEIGHT_BASIS_OPTIONS,
+  WEIGHT_BASIS_LABELS,
 } from '@/screens/route-sheet-import/review-messages';
 
 import { OptionRow } from './option-row';
@@ -38,7 +38,7 @@ export function WeightBasisSection(): ReactElement | null {
       <SectionHeader title="The weight column is" />
       <SegmentedControl
         label="The weight column is"
-        options={WEIGHT_BASIS_OPTIONS}
+        options={WEIGHT_BASES.map((value) => ({ value, label: WEIGHT_BASIS_LABELS[value] }))}
         value={weightBasis.value}
         onChange={(value) => store.updateChoices({ weightBasis: value })}
       />

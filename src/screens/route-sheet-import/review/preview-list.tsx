@@ -118,9 +118,8 @@ function StopRow({ row, onPress }: { row: StopPreviewRow; onPress: () => void })
     <CardRow isFirst isLast={isLast} style={isLast && styles.cardEnd}>
       {isExpandable ? (
         <Touchable
-          aria-label={`Stop ${position}, ${stop.name}`}
+          namedByContent
           aria-expanded={isExpanded}
-          accessibilityHint={joinDetails(stop.address, totals, isExpanded && stop.notes)}
           onPress={() => onPress()}
           style={rowStyles.row}
         >

@@ -4,21 +4,20 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { ChipGroup } from '@/components/chip-group';
 import { ExplanationRow } from '@/components/explanation-row';
-import { SegmentedControl } from '@/components/segmented-control';
 import { parseDecimal, type DecimalSeparator } from '@/domain/numbers';
 import type { Question } from '@/domain/route-sheet/ambiguities';
+import { DECIMAL_SEPARATORS, WEIGHT_BASES } from '@/domain/route-sheet/sheet-choices';
 import { confirmColumns } from '@/domain/route-sheet/sheet-layout';
 import { useReview } from '@/screens/route-sheet-import/review-context';
 import {
   describeQuestion,
-  WEIGHT_BASIS_OPTIONS,
+  WEIGHT_BASIS_LABELS,
 } from '@/screens/route-sheet-import/review-messages';
 import { usePalette } from '@/ui/theme';
 
 import type { PickerRequest } from './review-picker';
-
-const DECIMAL_SEPARATORS: readonly DecimalSeparator[] = ['.', ','];
 
 /** Uses no separator, because either one is what the question is about: "1250" or "About 1". */
 function describeReading(text: string, separator: DecimalSeparator): string {
@@ -72,23 +71,22 @@ function AnswerControl({ question, onOpenPicker }: QuestionCardProps): ReactElem
       );
     case 'weight-basis':
       return (
-        <SegmentedControl
+        <ChipGroup
           label={title}
-          options={WEIGHT_BASIS_OPTIONS}
-          value={choices.weightBasis}
-          onChange={(weightBasis) => store.updateChoices({ weightBasis })}
+          values={WEIGHT_BASES}
+          getLabel={(weightBasis) => WEIGHT_BASIS_LABELS[weightBasis]}
+          selectedValue={choices.weightBasis}
+          onSelect={(weightBasis) => store.updateChoices({ weightBasis })}
         />
       );
     case 'decimal-separator':
       return (
-        <SegmentedControl
+        <ChipGroup
           label={title}
-          options={DECIMAL_SEPARATORS.map((value) => ({
-            value,
-            label: describeReading(question.text, value),
-          }))}
-          value={choices.decimalSeparator}
-          onChange={(decimalSeparator) => store.updateChoices({ decimalSeparator })}
+          values={DECIMAL_SEPARATORS}
+          getLabel={(separator) => describeReading(question.text, separator)}
+          selectedValue={choices.decimalSeparator}
+          onSelect={(decimalSeparator) => store.updateChoices({ decimalSeparator })}
         />
       );
   }

@@ -48,11 +48,7 @@ function NoticeButton({
   ...noticeProps
 }: TitledMessage & { tone: Tone; onPress: () => void }): ReactElement {
   return (
-    <Touchable
-      aria-label={noticeProps.title}
-      accessibilityHint={noticeProps.message}
-      onPress={() => onPress()}
-    >
+    <Touchable namedByContent onPress={() => onPress()}>
       <Notice
         {...noticeProps}
         trailing={

@@ -20,13 +20,24 @@ export type PickerRequest =
   | { kind: 'column'; field: SheetField }
   | { kind: 'field' | 'worksheet' | 'header-row' | 'weight-unit' | 'length-unit' };
 
-const FIELD_DESCRIPTIONS: Partial<Record<SheetField, string>> = {
+const FIELD_DESCRIPTIONS: Record<SheetField, string> = {
   vehicle: 'Each vehicle or route becomes its own plan',
   stopOrder: 'The number of each stop along the route',
-  reference: 'An order or parcel number, for cargo without a name',
+  stopName: 'The customer or the site',
+  address: 'A full address, or its parts',
+  notes: 'Instructions, phone numbers or delivery times',
+  label: 'What is delivered',
+  reference: 'An order or parcel number',
+  quantity: 'The number of pieces',
+  weight: 'Per piece or for the whole row',
   weightUnit: 'A column that says kg, g or lb in each row',
+  length: 'Of one piece',
+  width: 'Of one piece',
+  height: 'Of one piece',
   dimensions: 'All sides in one cell, such as 60 x 40 x 30',
-  lengthUnit: 'A column that says cm, mm or in in each row',
+  lengthUnit: 'A column that says cm, mm or m in each row',
+  fragile: 'Yes or no',
+  tags: 'Words such as “chilled”, separated by commas',
   rowType: 'Depot, pickup and break rows are skipped',
 };
 

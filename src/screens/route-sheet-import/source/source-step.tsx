@@ -20,6 +20,7 @@ import { useExclusiveRunner } from '@/screens/route-sheet-import/use-exclusive-r
 import { useTargetPlan } from '@/screens/route-sheet-import/use-target-plan';
 import { describeDeviceError } from '@/ui/error-messages';
 import { spacing } from '@/ui/tokens';
+import { useWindowLayout } from '@/ui/window-layout';
 
 import { ExampleSheet } from './example-sheet';
 import { buildTemplateFile } from './template-file';
@@ -34,6 +35,7 @@ export function SourceStep({ refusal, onChooseFile, onPaste }: SourceStepProps):
   const { services } = useApplication();
   const unitSystem = useSetting('unitSystem');
   const targetPlan = useTargetPlan();
+  const { isShort } = useWindowLayout();
   const showSnackbar = useSnackbar();
   const runExclusively = useExclusiveRunner();
 
@@ -60,7 +62,7 @@ export function SourceStep({ refusal, onChooseFile, onPaste }: SourceStepProps):
       }
     >
       <ScrollContent>
-        <ExampleSheet />
+        {!isShort && <ExampleSheet />}
         <Column gap="xs" style={styles.introduction}>
           <AppText role="heading" variant="title">
             Use the sheet you already have
