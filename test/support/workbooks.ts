@@ -1,13 +1,14 @@
 import { escape } from 'es-toolkit/string';
 import { strToU8, zipSync } from 'fflate';
 
-type WorkbookCell = string | number | boolean | null;
+type WorkbookCell = string | number | boolean | { error: string } | null;
 
 const RELATIONSHIPS_NAMESPACE =
   'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
 function buildCellXml(value: WorkbookCell, reference: string) {
   if (value === null) return '';
+  if (typeof value === 'object') return `<c r="${reference}" t="e"><v>${value.error}</v></c>`;
   if (typeof value === 'string') {
     return `<c r="${reference}" t="inlineStr"><is><t>${escape(value)}</t></is></c>`;
   }

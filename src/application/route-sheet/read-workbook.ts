@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
-import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { mapValues } from 'es-toolkit/object';
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 
 import { yieldToEventLoop, type ProgressListener } from '@/application/batches';
@@ -19,6 +20,7 @@ import {
 const SIGNIFICANT_DIGIT_COUNT = 15;
 /** Excel's day 0, which a cell with only a time has. */
 const TIME_ONLY_DAY = '1899-12-30';
+const ERROR_CELL_TYPE = / t="e"(?=[ >/])/g;
 const XML_PART = /\.xml(\.rels)?$/;
 const WORKSHEET_PART = /worksheets\/[^/]+\.xml$/;
 
@@ -47,6 +49,13 @@ function countFilledRows(parts: Unzipped): number {
   });
 }
 
+/** The library reads an error such as #N/A as an empty cell. As text, it makes its row invalid. */
+function retypeErrorCells(xmlBytes: Uint8Array): Uint8Array {
+  const xml = strFromU8(xmlBytes, true);
+  const retypedXml = xml.replace(ERROR_CELL_TYPE, ' t="str"');
+  return retypedXml === xml ? xmlBytes : strToU8(retypedXml, true);
+}
+
 /** "2027-01-08", "10:30" or "2027-01-08 10:30". Empty for an invalid date. */
 function formatDateCell(date: Date): string {
   if (Number.isNaN(date.getTime())) return '';
@@ -71,7 +80,7 @@ async function parseWorkbook(
 
   // The library inflates a large part in a Worker, which Hermes lacks, so it gets an uncompressed
   // archive. It gets bytes, because React Native's Blob has no `arrayBuffer`.
-  const worksheets = await readXlsxFile(zipSync(parts, { level: 0 }));
+  const worksheets = await readXlsxFile(zipSync(mapValues(parts, retypeErrorCells), { level: 0 }));
   return worksheets
     .map(({ sheet, data }): SheetTable => ({
       name: sheet,

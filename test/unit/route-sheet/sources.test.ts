@@ -98,6 +98,22 @@ describe('a workbook', () => {
     expect(review.questions).toEqual([]);
   });
 
+  it('reports a weight whose formula failed', async () => {
+    const workbook = buildWorkbook({
+      Route: [
+        ['Stop', 'kg'],
+        ['Café', { error: '#N/A' }],
+      ],
+    });
+
+    const review = await reviewContent(workbook);
+
+    expect(listRowIssues(review)).toEqual([
+      { rowNumber: 2, field: 'weight', message: 'Must be a number' },
+    ]);
+    expect(listDraftStopNames(review)).toEqual(['Café']);
+  });
+
   it('is read when its worksheet has more than 512 KB of XML', async () => {
     const review = await reviewContent(buildWorkbook({ Route: generateSheetRows(100, 30) }));
 

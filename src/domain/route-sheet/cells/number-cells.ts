@@ -16,8 +16,8 @@ export interface SeparatorEvidence {
   ambiguousText: string | null;
 }
 
-const NUMBER_AND_SUFFIX = /^'?([-+\d.,][\d.,'’\s]*(?:e[-+]?\d+)?)\s*([^\d\s.,]*)\.?$/i;
-const SCIENTIFIC_NUMBER = /^\d+([.,]\d+)?e[-+]?\d+$/i;
+const NUMBER_AND_SUFFIX = /^'?([-+\d.,][\d.,'’\s]*(?:e[-+]?\d+\s*)?)([^\d\s.,]*)\.?$/i;
+const SCIENTIFIC_NUMBER = /^\d+([.,]\d+)?e[-+]?\d+\s*$/i;
 
 /** "60 x 40 x 30 cm" gives "60", "40" and "30 cm". */
 export function splitDimensions(text: string): string[] {

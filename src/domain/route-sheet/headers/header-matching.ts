@@ -27,7 +27,7 @@ const MAX_QUALIFIER_COUNT = 4;
 /** The rank of a header that only contains a known word. It is below every synonym's. */
 export const KEYWORD_RANK = 500;
 
-const BRACKETED_REMARK = /\([^)]*\)|\[[^\]]*\]/g;
+const BRACKETED_REMARK = /\([^()]*\)|\[[^[\]]*\]/g;
 const IGNORED_WORDS = new Set([
   ...splitPhrases('of, the, and, und, de, du, des, d, la, le, del, da, optional, required'),
   ...[...SHEET_WEIGHT_UNITS, ...SHEET_LENGTH_UNITS].flatMap((unit) => unit.spellings),

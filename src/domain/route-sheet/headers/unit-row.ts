@@ -1,4 +1,9 @@
 import { isPlaceholder } from '@/domain/route-sheet/cells/cell-vocabulary';
+import {
+  findUnit,
+  SHEET_LENGTH_UNITS,
+  SHEET_WEIGHT_UNITS,
+} from '@/domain/route-sheet/cells/measure-units';
 import { getCellText, listRowValues, type SheetRow } from '@/domain/route-sheet/tables/sheet-table';
 
 import { matchHeader } from './header-matching';
@@ -6,14 +11,18 @@ import { matchHeader } from './header-matching';
 const UNIT_SYMBOL = /^[([]?([^\d\s()[\]]{1,4}[²³23]?)[)\]]?$/;
 const MEASURE_ROLES = ['weight', 'length', 'width', 'height', 'dimensions'];
 
-/** True for a row that holds only symbols, such as "pcs" and "[kg]", one of them below a measure. */
+function isKnownUnit(text: string): boolean {
+  const symbol = text.replace(UNIT_SYMBOL, '$1').toLowerCase();
+  return findUnit([...SHEET_WEIGHT_UNITS, ...SHEET_LENGTH_UNITS], [symbol]) !== undefined;
+}
+
+/** True for a row of symbols, such as "pcs" and "[kg]", that has a known unit below a measure. */
 export function isUnitRow(row: SheetRow, headerRow: SheetRow): boolean {
-  const isSymbol = (text: string): boolean => UNIT_SYMBOL.test(text) && !isPlaceholder(text);
   return (
     listRowValues(row).every((value) => UNIT_SYMBOL.test(value)) &&
     headerRow.cells.some(
       (header, index) =>
-        isSymbol(getCellText(row, index)) &&
+        isKnownUnit(getCellText(row, index)) &&
         MEASURE_ROLES.includes(matchHeader(String(header))?.role ?? ''),
     )
   );

@@ -118,7 +118,7 @@ function readSidesCm(context: RowContext): (number | null)[] {
     context.reportIssue('dimensions', 'Must be a size such as 60 x 40 x 30');
     return [];
   }
-  const lastSuffix = /\D*$/.exec(text)?.[0] ?? '';
+  const lastSuffix = text.split(/\d/).at(-1) ?? '';
   return sides.map((side) =>
     readMeasure(context, 'dimensions', { cell: /\d$/.test(side) ? side + lastSuffix : side }),
   );

@@ -14,7 +14,7 @@ const TOTAL_WORD =
   '(?:(?:grand |sub[- ]?|sous[- ])?tota(?:l|ls|les|ux|is)|sum|(?:gesamt|zwischen)?summe|(?:ins)?gesamt|somme|suma|soma)';
 /** "Total", "Total weight (kg):". */
 const EXACT_TOTAL = new RegExp(
-  `^(?:poids |peso )?${TOTAL_WORD} ?(?:weight|gewicht|general|geral|items|stops)?\\W*(?:kg|lbs?)?\\W*$`,
+  `^(?:poids |peso )?${TOTAL_WORD} ?(?:weight|gewicht|general|geral|items|stops)?\\W*(?:(?:kg|lbs?)\\W*)?$`,
 );
 /** "Total Van 1", and "Net Loft Total" as Excel writes a subtotal. */
 const QUALIFIED_TOTAL = new RegExp(`^${TOTAL_WORD}\\b|\\b${TOTAL_WORD}:?$`);
