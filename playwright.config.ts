@@ -27,6 +27,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'scripts', testMatch: 'capture-screenshots.ts' },
-    { name: 'bench', testDir: 'scripts/bench', testMatch: 'screens.ts', timeout: 0 },
+    { name: 'bench', testDir: 'scripts/bench', testMatch: 'screens.ts', timeout: 1_200_000 },
   ],
 });

@@ -6,7 +6,7 @@ import type { ImportPreview } from '@/application/backup/preview-import';
 import { useConfirmation } from '@/components/overlays/confirmation';
 import type { ImportMode } from '@/domain/backup/import-modes';
 import { useApplication } from '@/hooks/use-application';
-import { useExclusiveRunner } from '@/screens/route-sheet-import/use-exclusive-runner';
+import { useExclusiveRunner } from '@/screens/shared/use-exclusive-runner';
 import { describeSaveError } from '@/ui/error-messages';
 import { announceAction } from '@/ui/feedback';
 

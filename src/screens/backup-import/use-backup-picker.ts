@@ -6,7 +6,7 @@ import { readBackupFile } from '@/application/backup/read-backup-file';
 import type { PickedFile } from '@/application/file-service';
 import { navigateBack } from '@/components/layout/header';
 import { useApplication } from '@/hooks/use-application';
-import { useExclusiveRunner } from '@/screens/route-sheet-import/use-exclusive-runner';
+import { useExclusiveRunner } from '@/screens/shared/use-exclusive-runner';
 
 type PickerState = { fileName?: string } & (
   | { step: 'picking' }

@@ -11,6 +11,7 @@ import { useConfirmation } from '@/components/overlays/confirmation';
 import { hasCorrections } from '@/domain/route-sheet/sheet-choices';
 import { useApplication } from '@/hooks/use-application';
 import { DISCARD_CONFIRMATION } from '@/screens/shared/forms/use-editor';
+import { useExclusiveRunner } from '@/screens/shared/use-exclusive-runner';
 import { formatDateTime } from '@/ui/format/dates';
 
 import { FlaggedRowsStep, type RowListKind } from './flagged-rows/flagged-rows-step';
@@ -19,7 +20,6 @@ import { ReviewStep } from './review/review-step';
 import { ReviewContext } from './review-context';
 import { PasteStep } from './source/paste-step';
 import { SourceStep } from './source/source-step';
-import { useExclusiveRunner } from './use-exclusive-runner';
 import { useTapGuard } from './use-tap-guard';
 
 /** The steps share one route, because none of them can be opened without the one before it. */

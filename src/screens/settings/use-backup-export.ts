@@ -6,7 +6,7 @@ import type { TextFile } from '@/application/file-service';
 import { useConfirmation, type Confirmation } from '@/components/overlays/confirmation';
 import { useSnackbar } from '@/components/overlays/snackbar-context';
 import { useApplication } from '@/hooks/use-application';
-import { useExclusiveRunner } from '@/screens/route-sheet-import/use-exclusive-runner';
+import { useExclusiveRunner } from '@/screens/shared/use-exclusive-runner';
 import { describeBackupError } from '@/ui/backup-messages';
 import { formatCount } from '@/ui/format/phrases';
 

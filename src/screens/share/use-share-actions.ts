@@ -7,7 +7,7 @@ import { buildFileName } from '@/domain/file-name';
 import type { PlanRecord } from '@/domain/model';
 import { useApplication } from '@/hooks/use-application';
 import { useSetting } from '@/hooks/use-setting';
-import { useExclusiveRunner } from '@/screens/route-sheet-import/use-exclusive-runner';
+import { useExclusiveRunner } from '@/screens/shared/use-exclusive-runner';
 import { renderDeliverySheet } from '@/ui/documents/delivery-sheet';
 import { renderLoadSheet } from '@/ui/documents/load-sheet';
 import { DEVICE_PAPER } from '@/ui/documents/paper';

@@ -14,6 +14,7 @@ import type { GenericSchema } from 'valibot';
 
 import { navigateBack } from '@/components/layout/header';
 import { useConfirmation, type Confirmation } from '@/components/overlays/confirmation';
+import { useExclusiveRunner } from '@/screens/shared/use-exclusive-runner';
 import { describeSaveError } from '@/ui/error-messages';
 
 export const DISCARD_CONFIRMATION: Confirmation = {
@@ -52,8 +53,7 @@ export function useEditor<Input extends FieldValues, Output>(
   const form = useForm({ resolver: valibotResolver(schema), defaultValues });
   const { isDirty } = useFormState({ control: form.control });
   const [saveError, setSaveError] = useState<string | null>(null);
-  // Refs, because a second tap can arrive before the next render.
-  const isWritingRef = useRef(false);
+  const runExclusively = useExclusiveRunner();
   const isClosingRef = useRef(false);
 
   // Covers the header button, the Android back button and the iOS swipe.
@@ -64,11 +64,9 @@ export function useEditor<Input extends FieldValues, Output>(
   });
 
   async function runWrite(write: () => Promise<void>): Promise<void> {
-    if (isWritingRef.current || isClosingRef.current) return;
-    isWritingRef.current = true;
+    if (isClosingRef.current) return;
     setSaveError(null);
-    await write().catch((error: unknown) => setSaveError(describeSaveError(error)));
-    isWritingRef.current = false;
+    await runExclusively(write).catch((error: unknown) => setSaveError(describeSaveError(error)));
   }
 
   function closeEditor(navigate: () => void = navigateBack): void {
