@@ -6,6 +6,9 @@ import { SnackbarProvider } from './components/overlays/snackbar-context';
 import { ApplicationContext } from './hooks/use-application';
 import { ThemeProvider } from './screens/root/theme-provider';
 
+/** Leaves the JavaScript thread to the first screen. */
+const BACKGROUND_READ_DELAY_MS = 1_000;
+
 interface AppProvidersProps {
   services: Services;
   children: ReactNode;
@@ -16,7 +19,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   const [application] = useState(() => createApplication(services));
 
   useEffect(() => {
-    void startApplication(application);
+    void startApplication(application, BACKGROUND_READ_DELAY_MS);
   }, [application]);
 
   return (

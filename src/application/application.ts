@@ -17,11 +17,14 @@ export function createApplication(services: Services): Application {
 }
 
 /** Never rejects: the stores publish their own failures. */
-export async function startApplication(application: Application): Promise<void> {
+export async function startApplication(
+  application: Application,
+  backgroundDelayMs = 0,
+): Promise<void> {
   const { services, planStore, settingsStore } = application;
   await Promise.all([
     settingsStore.loadSettings(),
-    planStore.initialize(),
+    planStore.initialize(backgroundDelayMs),
     services.files
       .clearCache()
       .catch((error: unknown) => services.logError('Failed to clear the file cache', error)),

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/database/key-value-storage';
@@ -46,8 +47,11 @@ export class PlanStore {
     this.repository = new PlanRepository(services);
   }
 
-  /** Publishes the plan list, then reads the remaining records for search. Never rejects. */
-  async initialize(): Promise<void> {
+  /**
+   * Publishes the plan list and, after `backgroundDelayMs`, reads the remaining records for search.
+   * Never rejects.
+   */
+  async initialize(backgroundDelayMs = 0): Promise<void> {
     this.state.setState({ status: 'loading' });
     try {
       const cachedSummaries = await this.enqueueTask(() => this.repository.open());
@@ -62,7 +66,7 @@ export class PlanStore {
     this.state.setState({ status: 'ready' });
 
     if (this.listUnloadedIds().length > 0) {
-      await yieldToEventLoop();
+      await delay(backgroundDelayMs);
       // The newest plans are the likeliest to be opened or searched for.
       await this.loadRecords(this.listUnloadedIds().reverse());
     }
@@ -121,6 +125,8 @@ export class PlanStore {
     this.publishChanges({ updatedRecords: [draft] });
 
     return this.enqueueTask(async () => {
+      // Lets the draft reach the screen before the record is serialized.
+      await yieldToEventLoop();
       try {
         const before = requireRecord(this.savedRecords, planId);
         // `base` differs from the saved record after an import or a failed write ahead of this one.

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function';
+
 import type { CargoItem, Stop } from './model';
 import { createStopLookup } from './stop-lookup';
 import { buildSortKey, compareValues } from './text';
@@ -9,19 +11,20 @@ export function calculateLoadingOrder(
   cargo: readonly CargoItem[],
 ): CargoItem[] {
   const getStop = createStopLookup(stops);
+  // Built on demand, because a label matters only when the weights tie.
+  const getLabelKey = memoize(buildSortKey);
   return cargo
     .map((item) => ({
       item,
       stopPosition: getStop(item).position,
       lineWeightGrams: convertToWholeGrams(getLineWeightKg(item)),
-      labelKey: buildSortKey(item.label),
     }))
     .sort(
       (left, right) =>
         right.stopPosition - left.stopPosition ||
         Number(left.item.fragile) - Number(right.item.fragile) ||
         right.lineWeightGrams - left.lineWeightGrams ||
-        compareValues(left.labelKey, right.labelKey) ||
+        compareValues(getLabelKey(left.item.label), getLabelKey(right.item.label)) ||
         Date.parse(left.item.createdAt) - Date.parse(right.item.createdAt) ||
         compareValues(left.item.id, right.item.id),
     )

@@ -13,8 +13,12 @@ export function usePlanId(): string {
   return useRequiredContext(PlanIdContext, 'PlanLayout');
 }
 
-/** Returns the plan of the current route. The plan layout renders no route until it is loaded. */
-export function usePlan(): PlanRecord {
+/** Selects from the route's plan. The plan layout renders no route until the plan is loaded. */
+export function usePlanValue<Value>(select: (record: PlanRecord) => Value): Value {
   const planId = usePlanId();
-  return usePlanState((state) => requireRecord(state.records, planId));
+  return usePlanState((state) => select(requireRecord(state.records, planId)));
+}
+
+export function usePlan(): PlanRecord {
+  return usePlanValue((record) => record);
 }

@@ -13,7 +13,8 @@ import {
 import { SectionHeader } from '@/components/section-header';
 import { moveCargoItem } from '@/domain/edits/order-edits';
 import { buildLoadingSequence, type SequenceEntry } from '@/domain/loading-sequence';
-import type { CargoItem, PlanRecord } from '@/domain/model';
+import type { CargoItem } from '@/domain/model';
+import { usePlan } from '@/hooks/use-plan';
 import { useSetting } from '@/hooks/use-setting';
 import { PlannedVehiclePanel, PlanOverview } from '@/screens/plan-detail/plan-overview';
 import { usePlanEdits } from '@/screens/shared/use-plan-edits';
@@ -27,12 +28,12 @@ import { OrderRulesSheet } from './order-rules-sheet';
 import { useOrderActions } from './use-order-actions';
 
 interface LoadingListProps {
-  record: PlanRecord;
   listFooter: ReactNode;
   sidebarFooter: ReactNode;
 }
 
-export function LoadingList({ record, listFooter, sidebarFooter }: LoadingListProps): ReactElement {
+export function LoadingList({ listFooter, sidebarFooter }: LoadingListProps): ReactElement {
+  const record = usePlan();
   const unitSystem = useSetting('unitSystem');
   const { isWide } = useWindowLayout();
   const { applyEdit } = usePlanEdits();

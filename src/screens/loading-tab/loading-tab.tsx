@@ -7,7 +7,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { ScreenBody } from '@/components/layout/screen';
 import { getPlanStatus, type PlanStatus } from '@/domain/plan-summary';
-import { usePlan } from '@/hooks/use-plan';
+import { usePlanId, usePlanValue } from '@/hooks/use-plan';
 import { NoCargoState } from '@/screens/plan-detail/no-cargo-state';
 import { buildPlanHref } from '@/screens/shared/plan-routes';
 import { SHORT_DISCLAIMER } from '@/ui/disclaimers';
@@ -23,10 +23,13 @@ const CHECKLIST_LABELS: Record<PlanStatus, string> = {
 };
 
 export function LoadingTab(): ReactElement {
-  const record = usePlan();
+  // Only values that a move leaves unchanged, so that a move renders the list alone.
+  const planId = usePlanId();
+  const hasCargo = usePlanValue((record) => record.cargo.length > 0);
+  const status = usePlanValue(getPlanStatus);
   const { isShort, isWide } = useWindowLayout();
 
-  if (record.cargo.length === 0) {
+  if (!hasCargo) {
     return (
       <ScreenBody isTab>
         <NoCargoState
@@ -43,8 +46,8 @@ export function LoadingTab(): ReactElement {
     <Button
       variant={isFloating ? 'floating' : 'primary'}
       icon={PackageCheck}
-      label={CHECKLIST_LABELS[getPlanStatus(record)]}
-      onPress={() => router.navigate(buildPlanHref(record.plan.id, 'load-checklist'))}
+      label={CHECKLIST_LABELS[status]}
+      onPress={() => router.navigate(buildPlanHref(planId, 'load-checklist'))}
     />
   );
   const disclaimer = (
@@ -64,11 +67,7 @@ export function LoadingTab(): ReactElement {
       floatingButton={isFloating && checklistButton}
       footer={!isShort && !isWide && actionArea}
     >
-      <LoadingList
-        record={record}
-        listFooter={isFloating && disclaimer}
-        sidebarFooter={actionArea}
-      />
+      <LoadingList listFooter={isFloating && disclaimer} sidebarFooter={actionArea} />
     </ScreenBody>
   );
 }

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 
 import { useSnackbar } from '@/components/overlays/snackbar-context';
 import { MAX_ITEM_COUNT, MAX_STOP_COUNT } from '@/domain/limits';
-import { usePlanId } from '@/hooks/use-plan';
-import { usePlanState } from '@/hooks/use-plan-state';
+import { usePlanId, usePlanValue } from '@/hooks/use-plan';
 import { buildPlanHref } from '@/screens/shared/plan-routes';
 import { ERROR_MESSAGES } from '@/ui/error-messages';
 
@@ -15,8 +14,8 @@ interface EditorNavigation {
 /** Opens an empty editor, or explains why the plan cannot take another stop or item. */
 export function useEditorNavigation(): EditorNavigation {
   const planId = usePlanId();
-  const stopCount = usePlanState((state) => state.summaries.get(planId)?.stopCount);
-  const itemCount = usePlanState((state) => state.summaries.get(planId)?.itemCount);
+  const stopCount = usePlanValue((record) => record.stops.length);
+  const itemCount = usePlanValue((record) => record.cargo.length);
   const showSnackbar = useSnackbar();
   return {
     openNewStop: () => {

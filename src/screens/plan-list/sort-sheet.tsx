@@ -10,6 +10,14 @@ import { useSettingsUpdate } from '@/screens/shared/use-settings-update';
 import { SORT_OPTIONS } from './sort-options';
 
 export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
+  return (
+    <Sheet title="Sort plans" subtitle="Pinned plans stay on top." onClose={onClose}>
+      <SortControls />
+    </Sheet>
+  );
+}
+
+function SortControls(): ReactElement {
   const sortKey = useSetting('sortKey');
   const sortDirection = useSetting('sortDir');
   const updateSettings = useSettingsUpdate();
@@ -17,24 +25,22 @@ export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
   const directions: SortDirection[] =
     sortOption.defaultDirection === 'asc' ? ['asc', 'desc'] : ['desc', 'asc'];
   return (
-    <Sheet title="Sort plans" subtitle="Pinned plans stay on top." onClose={onClose}>
-      <SheetBody>
-        <ChipGroup
-          label="Sort by"
-          values={SORT_KEYS}
-          getLabel={(key) => SORT_OPTIONS[key].label}
-          selectedValue={sortKey}
-          onSelect={(key) =>
-            updateSettings({ sortKey: key, sortDir: SORT_OPTIONS[key].defaultDirection })
-          }
-        />
-        <SegmentedControl
-          label="Direction"
-          options={directions.map((value) => ({ value, label: sortOption[value] }))}
-          value={sortDirection}
-          onChange={(sortDir) => updateSettings({ sortDir })}
-        />
-      </SheetBody>
-    </Sheet>
+    <SheetBody>
+      <ChipGroup
+        label="Sort by"
+        values={SORT_KEYS}
+        getLabel={(key) => SORT_OPTIONS[key].label}
+        selectedValue={sortKey}
+        onSelect={(key) =>
+          updateSettings({ sortKey: key, sortDir: SORT_OPTIONS[key].defaultDirection })
+        }
+      />
+      <SegmentedControl
+        label="Direction"
+        options={directions.map((value) => ({ value, label: sortOption[value] }))}
+        value={sortDirection}
+        onChange={(sortDir) => updateSettings({ sortDir })}
+      />
+    </SheetBody>
   );
 }

@@ -14,7 +14,7 @@ import type { ReactElement } from 'react';
 import { ActionSheet } from '@/components/overlays/action-sheet';
 import type { PlanSummary } from '@/domain/plan-summary';
 
-import { buildPlanHref } from './plan-routes';
+import { buildPlanHref, openRouteSheetImport } from './plan-routes';
 import { usePlanActions } from './use-plan-actions';
 
 interface PlanMenuProps {
@@ -45,8 +45,7 @@ export function PlanMenu({ plan, onClose, onBeforeDelete }: PlanMenuProps): Reac
         {
           title: 'Add from a route sheet',
           icon: FileSpreadsheet,
-          onPress: () =>
-            router.navigate({ pathname: '/import/route-sheet', params: { planId: plan.id } }),
+          onPress: () => openRouteSheetImport(plan.id),
         },
         {
           title: plan.pinned ? 'Unpin' : 'Pin',

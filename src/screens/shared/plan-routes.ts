@@ -29,3 +29,8 @@ export function switchToPlan(planId: string, routeName: PlanRouteName): void {
   router.dismissTo('/');
   router.push(buildPlanHref(planId, routeName));
 }
+
+export function openRouteSheetImport(targetPlanId: string): void {
+  const planId = encodeURIComponent(targetPlanId);
+  router.navigate({ pathname: '/import/route-sheet', params: { planId } });
+}

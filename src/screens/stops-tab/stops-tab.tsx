@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,16 +6,18 @@ import { type ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ScreenBody } from '@/components/layout/screen';
-import { usePlan } from '@/hooks/use-plan';
+import { usePlanId, usePlanValue } from '@/hooks/use-plan';
 import { useEditorNavigation } from '@/screens/plan-detail/use-editor-navigation';
+import { openRouteSheetImport } from '@/screens/shared/plan-routes';
 
 import { StopList } from './stop-list';
 
 export function StopsTab(): ReactElement {
-  const { plan, stops } = usePlan();
+  const planId = usePlanId();
+  const hasStops = usePlanValue((record) => record.stops.length > 0);
   const { openNewStop } = useEditorNavigation();
 
-  if (stops.length === 0) {
+  if (!hasStops) {
     return (
       <ScreenBody isTab>
         <EmptyState
@@ -29,9 +30,7 @@ export function StopsTab(): ReactElement {
             variant="secondary"
             label="Add from a route sheet"
             icon={FileSpreadsheet}
-            onPress={() =>
-              router.navigate({ pathname: '/import/route-sheet', params: { planId: plan.id } })
-            }
+            onPress={() => openRouteSheetImport(planId)}
           />
         </EmptyState>
       </ScreenBody>
