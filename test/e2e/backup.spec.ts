@@ -1,10 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { SAMPLE_BACKUP } from '@test/support/backup-files';
 import {
   clickButton,
+  downloadBackup,
   launchApp,
   locateControl,
   locateText,
@@ -12,16 +11,6 @@ import {
   test,
 } from '@test/support/browser';
 import { readSamplePlan } from '@test/support/builders';
-
-async function downloadBackup(page: Page) {
-  const downloadEvent = page.waitForEvent('download');
-  await clickButton(page, 'Export backup');
-  const download = await downloadEvent;
-  return {
-    name: download.suggestedFilename(),
-    content: await readFile(await download.path(), 'utf8'),
-  };
-}
 
 test('a downloaded backup undoes a later merge, also after a reload', async ({ page }) => {
   const plans = [readSamplePlan('accents'), readSamplePlan('custom')];

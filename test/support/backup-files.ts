@@ -1,6 +1,5 @@
 import { set } from 'es-toolkit/compat';
 
-import type { PickedFile } from '@/application/file-service';
 import type { Backup } from '@/domain/backup/backup-format';
 import type { PlanRecord } from '@/domain/model';
 
@@ -21,20 +20,6 @@ export function buildBackupText(plans: readonly unknown[], fields: object = {}) 
 /** Returns the sample with `value` at a path such as "plans.0.plan.name". Undefined removes the key. */
 export function editSampleBackup(path: string, value: unknown) {
   return JSON.stringify(set(JSON.parse(SAMPLE_BACKUP), path, value));
-}
-
-export function buildPickedFile(
-  content: string | Uint8Array,
-  fields: Partial<PickedFile> = {},
-): PickedFile {
-  const bytes = Buffer.from(content);
-  return {
-    name: 'backup.json',
-    sizeBytes: bytes.length,
-    readBytes: async () => bytes,
-    discard: () => undefined,
-    ...fields,
-  };
 }
 
 export function buildBackup(...plans: PlanRecord[]): Backup {

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, test as baseTest, type Page } from '@playwright/test';
 
 import type { StorageEntry } from '@/database/key-value-storage';
@@ -72,10 +74,14 @@ export function locateText(page: Page, text: string | RegExp) {
 
 /** Waits for an opening sheet to reach its position, so that a click does not scroll to it. */
 export async function waitForSheet(page: Page) {
-  const closeButton = locateControl(page, 'button', 'Close');
-  if ((await closeButton.count()) === 0) return;
-  await expect(closeButton).toBeInViewport();
-  await (await closeButton.elementHandle())?.waitForElementState('stable');
+  const isSettled = async () => {
+    const getBottom = () =>
+      document.querySelector('[aria-label=Close]')?.getBoundingClientRect().bottom ?? 0;
+    const previousBottom = getBottom();
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    return getBottom() === previousBottom && previousBottom <= innerHeight;
+  };
+  await expect.poll(() => page.evaluate(isSettled), { intervals: [50] }).toBe(true);
 }
 
 export async function clickControl(page: Page, role: Role, name: string | RegExp) {
@@ -107,4 +113,14 @@ export async function pickFile(
   const fileChooser = page.waitForEvent('filechooser');
   await clickButton(page, buttonName);
   await (await fileChooser).setFiles({ name, mimeType: '', buffer: Buffer.from(content) });
+}
+
+export async function downloadBackup(page: Page) {
+  const downloadEvent = page.waitForEvent('download');
+  await clickButton(page, 'Export backup');
+  const download = await downloadEvent;
+  return {
+    name: download.suggestedFilename(),
+    content: await readFile(await download.path(), 'utf8'),
+  };
 }

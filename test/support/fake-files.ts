@@ -58,3 +58,17 @@ export class FakeFiles implements FileService {
     if (this.refusesWrites) throw new Error('No space left on device');
   }
 }
+
+export function buildPickedFile(
+  content: string | Uint8Array,
+  fields?: Partial<PickedFile>,
+): PickedFile {
+  const bytes = Uint8Array.from(Buffer.from(content));
+  return {
+    name: 'Friday',
+    sizeBytes: bytes.length,
+    readBytes: async () => bytes,
+    discard: () => undefined,
+    ...fields,
+  };
+}

@@ -1,4 +1,3 @@
-import type { PickedFile } from '@/application/file-service';
 import { readSheetFile } from '@/application/route-sheet/read-sheet-source';
 import { reviewSheet } from '@/application/route-sheet/review-sheet';
 import type { RowEdit, SheetChoices } from '@/domain/route-sheet/sheet-choices';
@@ -6,27 +5,15 @@ import { listRowsWithStatus, type SheetReview } from '@/domain/route-sheet/sheet
 import { suggestSelection } from '@/domain/route-sheet/sheet-selection';
 import type { UnitSystem } from '@/domain/units';
 
+import { buildPickedFile } from './fake-files';
+
 interface ReviewOptions {
   choices?: Partial<SheetChoices>;
   rowEdits?: [rowNumber: number, edit: RowEdit][];
   unitSystem?: UnitSystem;
 }
 
-export function buildPickedFile(
-  content: string | Buffer,
-  fields?: Partial<PickedFile>,
-): PickedFile {
-  const bytes = Uint8Array.from(Buffer.from(content));
-  return {
-    name: 'Friday.csv',
-    sizeBytes: bytes.length,
-    readBytes: async () => bytes,
-    discard: () => undefined,
-    ...fields,
-  };
-}
-
-/** Reads `content` as the file "Friday.csv", with the suggested choices unless others are given. */
+/** Reads `content` as the file "Friday", with the suggested choices unless others are given. */
 export async function reviewContent(
   content: string | Buffer,
   { choices, rowEdits, unitSystem = 'metric' }: ReviewOptions = {},

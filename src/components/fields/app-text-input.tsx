@@ -17,6 +17,8 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       maxFontSizeMultiplier={2}
       placeholderTextColor={palette.textLow}
       cursorColor={palette.info}
+      // react-native-web reads only this older form of `submitBehavior`.
+      blurOnSubmit={inputProps.submitBehavior === 'submit' ? false : undefined}
       {...inputProps}
       style={[styles.input, inputProps.multiline && styles.multiline, style]}
     />

@@ -44,6 +44,7 @@ export function ReorderableList<Row>({
   const listPadding = useListPadding();
   const listRef = useRef<FlatList<Row>>(null);
   const [rowLayouts] = useState(() => new RowLayouts());
+  const [isDragging, setIsDragging] = useState(false);
   const rowKeys = rows.map(getRowKey);
 
   useImperativeHandle(ref, () => ({
@@ -80,15 +81,20 @@ export function ReorderableList<Row>({
       // The drag gesture activates before a scroll does, so it is limited to the handles' side.
       dragHitSlop={DRAG_AREAS[handleSide]}
       animationConfig={DROP_ANIMATION}
-      onDragBegin={playHaptic}
+      onDragBegin={() => {
+        playHaptic();
+        setIsDragging(true);
+      }}
       onDragEnd={({ from, to }) => {
+        setIsDragging(false);
         const row = rows[from];
         if (row && from !== to) onMove(row, to + 1);
       }}
-      // Every mounted row has animated values, so the window is kept small.
       initialNumToRender={8}
       maxToRenderPerBatch={8}
-      windowSize={3}
+      // Every mounted row has animated values, so the window is small. It grows during a drag,
+      // because the dragged row would unmount once its origin had scrolled out of the window.
+      windowSize={isDragging ? 11 : 3}
       ListHeaderComponent={
         <View onLayout={({ nativeEvent }) => rowLayouts.setHeaderHeight(nativeEvent.layout.height)}>
           {header}

@@ -1,8 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
 import type { MenuAction } from '@/components/menu-group';
-import { useConfirmation } from '@/components/overlays/confirmation';
 import {
   markAllLoaded,
   markItemNotLoaded,
@@ -11,6 +9,7 @@ import {
 } from '@/domain/edits/checklist-edits';
 import type { CargoItem, NotLoadedReason } from '@/domain/model';
 import { usePlanId } from '@/hooks/use-plan';
+import { useResetAction } from '@/screens/checklist/use-reset-action';
 import { usePlanEdits } from '@/screens/shared/use-plan-edits';
 import { announceAction } from '@/ui/feedback';
 
@@ -24,17 +23,10 @@ interface LoadActions {
 export function useLoadActions(): LoadActions {
   const planId = usePlanId();
   const { applyEdit, offerUndo } = usePlanEdits();
-  const requestConfirmation = useConfirmation();
-
-  async function confirmReset(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Reset the load checklist?',
-      message: 'Every tick and “not loaded” mark is cleared. The unload checklist stays as it is.',
-      confirmLabel: 'Reset',
-      destructive: true,
-    });
-    if (isConfirmed) applyEdit(planId, resetLoadChecklist);
-  }
+  const resetAction = useResetAction(
+    resetLoadChecklist,
+    'Every tick and “not loaded” mark is cleared. The unload checklist stays as it is.',
+  );
 
   return {
     toggleItem: (item, onSaved) => {
@@ -54,7 +46,7 @@ export function useLoadActions(): LoadActions {
         onPress: () =>
           applyEdit(planId, markAllLoaded, (change) => offerUndo(change, 'All marked as loaded')),
       },
-      { title: 'Reset checklist', icon: RotateCcw, destructive: true, onPress: confirmReset },
+      resetAction,
     ],
   };
 }

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
 import type { MenuAction } from '@/components/menu-group';
-import { useConfirmation } from '@/components/overlays/confirmation';
 import {
   resetUnloadChecklist,
   setItemUnloaded,
@@ -11,6 +9,7 @@ import {
 } from '@/domain/edits/checklist-edits';
 import type { CargoItem, Stop } from '@/domain/model';
 import { usePlanId } from '@/hooks/use-plan';
+import { useResetAction } from '@/screens/checklist/use-reset-action';
 import { buildPlanHref } from '@/screens/shared/plan-routes';
 import { usePlanEdits } from '@/screens/shared/use-plan-edits';
 import { announceAction, playHaptic } from '@/ui/feedback';
@@ -24,17 +23,10 @@ interface UnloadActions {
 export function useUnloadActions(): UnloadActions {
   const planId = usePlanId();
   const { applyEdit, offerUndo } = usePlanEdits();
-  const requestConfirmation = useConfirmation();
-
-  async function confirmReset(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Reset the unload checklist?',
-      message: 'Every tick and delivery problem is cleared. The load checklist stays as it is.',
-      confirmLabel: 'Reset',
-      destructive: true,
-    });
-    if (isConfirmed) applyEdit(planId, resetUnloadChecklist);
-  }
+  const resetAction = useResetAction(
+    resetUnloadChecklist,
+    'Every tick and delivery problem is cleared. The load checklist stays as it is.',
+  );
 
   return {
     toggleItem: (item, onSaved) => {
@@ -55,7 +47,7 @@ export function useUnloadActions(): UnloadActions {
         icon: ClipboardList,
         onPress: () => router.navigate(buildPlanHref(planId, 'route-summary')),
       },
-      { title: 'Reset checklist', icon: RotateCcw, destructive: true, onPress: confirmReset },
+      resetAction,
     ],
   };
 }

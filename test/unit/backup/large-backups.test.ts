@@ -3,13 +3,9 @@ import { importBackup } from '@/application/backup/import-backup';
 import { readBackupFile } from '@/application/backup/read-backup-file';
 import { serializeBackup } from '@/application/backup/serialize-backup';
 import type { ProgressListener } from '@/application/batches';
-import {
-  buildBackup,
-  buildBackupText,
-  buildLargePlan,
-  buildPickedFile,
-} from '@test/support/backup-files';
+import { buildBackup, buildBackupText, buildLargePlan } from '@test/support/backup-files';
 import { buildPlanRecord } from '@test/support/builders';
+import { buildPickedFile } from '@test/support/fake-files';
 import { launchWithData, type TestApplication } from '@test/support/launch-application';
 
 type Operation = (application: TestApplication, onProgress: ProgressListener) => Promise<unknown>;

@@ -5,8 +5,9 @@ import { importBackup } from '@/application/backup/import-backup';
 import { readBackupFile } from '@/application/backup/read-backup-file';
 import { BackupError } from '@/domain/backup/backup-error';
 import { describeBackupError } from '@/ui/backup-messages';
-import { buildPickedFile, editSampleBackup, SAMPLE_BACKUP } from '@test/support/backup-files';
+import { editSampleBackup, SAMPLE_BACKUP } from '@test/support/backup-files';
 import { buildPlanRecord } from '@test/support/builders';
+import { buildPickedFile } from '@test/support/fake-files';
 import {
   launchWithData,
   readPlansAfterRestart,

@@ -5,11 +5,11 @@ import { serializeBackup } from '@/application/backup/serialize-backup';
 import {
   buildBackupText,
   buildLargePlan,
-  buildPickedFile,
   editSampleBackup,
   SAMPLE_BACKUP,
 } from '@test/support/backup-files';
 import { listLoadingLabels, readFixture } from '@test/support/builders';
+import { buildPickedFile } from '@test/support/fake-files';
 
 function readBackup(content: string) {
   return readBackupFile(buildPickedFile(content));

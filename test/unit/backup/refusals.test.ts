@@ -4,11 +4,11 @@ import { describeBackupError } from '@/ui/backup-messages';
 import {
   buildBackupText,
   buildLargePlan,
-  buildPickedFile,
   editSampleBackup,
   SAMPLE_BACKUP,
 } from '@test/support/backup-files';
 import { buildPlanRecord, readFixture } from '@test/support/builders';
+import { buildPickedFile } from '@test/support/fake-files';
 
 const SIZE_LIMIT_BYTES = 100 * 1024 * 1024;
 const sampleBytes = Buffer.from(SAMPLE_BACKUP);

@@ -1,8 +1,8 @@
 import { zipSync } from 'fflate';
 
 import { readSheetFile } from '@/application/route-sheet/read-sheet-source';
+import { buildPickedFile } from '@test/support/fake-files';
 import {
-  buildPickedFile,
   listDraftItems,
   listDraftStopNames,
   listDraftStops,
