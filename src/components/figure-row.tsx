@@ -15,9 +15,9 @@ interface FigureRowProps {
 export function FigureRow({ figures, onPanel }: FigureRowProps): ReactElement {
   const { isNarrow } = useWindowLayout();
   return (
-    <Row wrap>
+    <Row wrap gap="md">
       {figures.map(({ caption, value }) => (
-        <View key={caption} style={[styles.figure, { minWidth: isNarrow ? '22%' : '29%' }]}>
+        <View key={caption} style={[styles.figure, { minWidth: isNarrow ? '20%' : '27%' }]}>
           <AppText variant="caption" color={onPanel ? 'panelCaption' : 'textLow'}>
             {caption}
           </AppText>

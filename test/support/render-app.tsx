@@ -12,9 +12,19 @@ interface RenderOptions extends StoredData {
   services?: FakeServices;
 }
 
+type RenderedNode = ReturnType<typeof screen.toJSON> | string;
+
+/** Text outside a `Text` element is an error on a phone, but the test renderer accepts it. */
+function listUnwrappedTexts(node: RenderedNode): string[] {
+  if (typeof node === 'string') return [node];
+  if (Array.isArray(node)) return node.flatMap(listUnwrappedTexts);
+  return node?.children && node.type !== 'Text' ? node.children.flatMap(listUnwrappedTexts) : [];
+}
+
 /** Runs pending promises, and the timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = 20) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  expect(listUnwrappedTexts(screen.toJSON())).toEqual([]);
 }
 
 /** Launches the app on its real routes, and returns its fake services. */

@@ -43,7 +43,6 @@ export function PlannedVehiclePanel({
   return (
     <Panel>
       <View>
-        {' '}
         <VehicleDiagram segments={segments} onSelectSegment={onSelectSegment} />
         <VehicleLegend segments={segments} />
       </View>
