@@ -64,6 +64,12 @@ it('shows the derived status on the card', async () => {
   expect(getControl('button', 'Monday')).toHaveTextContent(/^MondayLoading/);
 });
 
+it('shows 0% for a plan without cargo', async () => {
+  await renderApp({ plans: [buildPlanRecord()] });
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 0 });
+});
+
 describe('plan menu', () => {
   it('opens on a long press', async () => {
     await renderApp({ plans: [monday] });

@@ -3,6 +3,7 @@ import { getFieldText } from './rows/field-text';
 import type { RowReading } from './rows/row-reading';
 import { SIZE_FIELDS, type SheetField } from './sheet-choices';
 import { hasStopColumn, type SheetLayout } from './sheet-layout';
+import { getCellText } from './tables/sheet-table';
 
 /** Something that the sheet leaves open, and that the user must answer before the import. */
 export type Question = { isAnswered: boolean } & (
@@ -16,6 +17,7 @@ export type Question = { isAnswered: boolean } & (
 export type Warning =
   | { kind: 'weight-unit' | 'length-unit'; symbol: string }
   | { kind: 'shared-stop-order'; stopOrder: number }
+  | { kind: 'unused-count'; columnTitle: string; rowNumber: number }
   | { kind: 'repeated-weight'; rowNumber: number }
   | { kind: 'shortened-text'; stopName: string; stopCount: number };
 
@@ -92,6 +94,29 @@ function findRepeatedWeight(
   return isRepeated ? laterLines[0]?.reading : undefined;
 }
 
+/** Finds a row that counts its pieces in another column than the quantity, as in "Pallets, Boxes". */
+function findUnusedCount(
+  layout: SheetLayout,
+  readings: readonly RowReading[],
+): Warning | undefined {
+  const mappedColumns = Object.values(layout.mapping).flat();
+  const countColumns = layout.columns.filter(
+    (column) =>
+      (column.role === 'quantity' || column.role === 'packages') && !mappedColumns.includes(column),
+  );
+  for (const { title, index } of countColumns) {
+    const reading = readings.find(
+      ({ row, stop }) =>
+        stop &&
+        Number(getCellText(row, index)) > 0 &&
+        !Number.parseInt(getFieldText(row, layout, 'quantity'), 10),
+    );
+    if (reading)
+      return { kind: 'unused-count', columnTitle: title, rowNumber: reading.row.rowNumber };
+  }
+  return undefined;
+}
+
 export function listWarnings(
   layout: SheetLayout,
   readings: readonly RowReading[],
@@ -108,6 +133,8 @@ export function listWarnings(
   if (repeatedWeight) {
     warnings.push({ kind: 'repeated-weight', rowNumber: repeatedWeight.row.rowNumber });
   }
+  const unusedCount = findUnusedCount(layout, readings);
+  if (unusedCount) warnings.push(unusedCount);
   const [stopOrder] = routes.flatMap((route) => route.sharedStopOrder ?? []);
   if (stopOrder !== undefined) warnings.push({ kind: 'shared-stop-order', stopOrder });
 

@@ -49,6 +49,7 @@ export const WEIGHT_BASIS_LABELS: Record<WeightBasis, string> = {
 
 const SKIP_REASON_PHRASES: Record<SkipReason, string> = {
   break: 'is a break',
+  cancelled: 'is cancelled',
   depot: 'is the depot',
   header: 'repeats the header',
   pickup: 'is a pickup',
@@ -140,6 +141,11 @@ export function describeWarning(warning: Warning): TitledMessage {
       const unitName = lowerFirst(formatUnitName(warning.symbol));
       return { title: `${measures} read as ${unitName}`, message: 'The sheet names no unit.' };
     }
+    case 'unused-count':
+      return {
+        title: `“${warning.columnTitle}” is not counted`,
+        message: `Row ${warning.rowNumber} has its count there. Only one column is read as the quantity.`,
+      };
     case 'repeated-weight':
       return {
         title: 'A weight may be counted twice',

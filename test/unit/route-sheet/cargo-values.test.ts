@@ -160,3 +160,9 @@ it('shortens a label that exceeds the limit, and says so', async () => {
   expect(listDraftItems(review)).toMatchObject([{ label: `${'a'.repeat(79)}…` }]);
   expect(review.warnings).toEqual([{ kind: 'shortened-text', stopName: 'Net Loft', stopCount: 1 }]);
 });
+
+it('warns when a row has its count in a second count column', async () => {
+  const review = await reviewLines('Stop,Pallets,Boxes,Total kg', 'Bakery,2,,500', 'Hotel,,6,60');
+
+  expect(review.warnings).toMatchObject([{ kind: 'unused-count' }]);
+});

@@ -8,12 +8,13 @@ import {
   type SheetRow,
 } from '@/domain/route-sheet/tables/sheet-table';
 
+import { createCancellationDetector } from './cancelled-rows';
 import { createDepotDetector } from './depot-rows';
 import { getFieldText } from './field-text';
 import { isLabelledTotal, isUnlabelledTotal } from './total-rows';
 
 /** Why a row is not a delivery. */
-export type SkipReason = Exclude<RowType, 'delivery'> | 'total' | 'header' | 'text';
+export type SkipReason = Exclude<RowType, 'delivery'> | 'cancelled' | 'total' | 'header' | 'text';
 
 /** Finds the rows that only their position marks: titles, footers and a sum without a label. */
 function findMarginRows(layout: SheetLayout): Map<SheetRow, SkipReason> {
@@ -52,11 +53,13 @@ function repeatsHeader(row: SheetRow, { selection: { headerRow } }: SheetLayout)
 export function createSkipReasonFinder(layout: SheetLayout): (row: SheetRow) => SkipReason | null {
   const marginRows = findMarginRows(layout);
   const isDepot = createDepotDetector(layout);
+  const isCancelled = createCancellationDetector(layout);
   return (row) => {
-    // An explicit row type overrides every other sign.
+    if (repeatsHeader(row, layout)) return 'header';
+    if (isCancelled(row)) return 'cancelled';
+    // An explicit row type overrides the signs of a total or a depot.
     const rowType = parseRowType(getFieldText(row, layout, 'rowType'));
     if (rowType) return rowType === 'delivery' ? null : rowType;
-    if (repeatsHeader(row, layout)) return 'header';
     if (isLabelledTotal(row, layout)) return 'total';
     return isDepot(row) ? 'depot' : (marginRows.get(row) ?? null);
   };

@@ -27,6 +27,7 @@ const WARNING_PICKERS: Record<Warning['kind'], PickerRequest | null> = {
   'weight-unit': { kind: 'weight-unit' },
   'length-unit': { kind: 'length-unit' },
   'repeated-weight': { kind: 'column', field: 'weight' },
+  'unused-count': { kind: 'column', field: 'quantity' },
   'shared-stop-order': { kind: 'column', field: 'vehicle' },
   'shortened-text': null,
 };
