@@ -1,10 +1,18 @@
 import type { SequenceEntry } from './loading-sequence';
-import type { CargoItem } from './model';
+import type { CargoItem, Stop } from './model';
 import { foldText } from './text';
 
 export type ScanResult =
   | { status: 'pending' | 'already-marked'; entry: SequenceEntry }
   | { status: 'ambiguous' | 'no-exact-match' };
+
+/** True when `query` is part of the stop's name or address, or is its number, as in "stop 3". */
+export function matchesStop({ position, name, address }: Stop, query: string): boolean {
+  const foldedQuery = foldText(query.trim());
+  return (
+    foldedQuery === `stop ${position}` || foldText([name, address].join('\n')).includes(foldedQuery)
+  );
+}
 
 /** Keeps the entries whose label, tags or stop contain `query`, ignoring case and accents. */
 export function filterEntries<Entry extends SequenceEntry>(
@@ -13,10 +21,11 @@ export function filterEntries<Entry extends SequenceEntry>(
 ): Entry[] {
   const foldedQuery = foldText(query.trim());
   if (foldedQuery === '') return entries;
-  return entries.filter(({ item, stop }) => {
-    const searchText = [item.label, ...item.tags, stop.name, stop.address].join('\n');
-    return foldedQuery === `stop ${stop.position}` || foldText(searchText).includes(foldedQuery);
-  });
+  return entries.filter(
+    ({ item, stop }) =>
+      foldText([item.label, ...item.tags].join('\n')).includes(foldedQuery) ||
+      matchesStop(stop, query),
+  );
 }
 
 /**

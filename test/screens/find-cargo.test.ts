@@ -80,3 +80,15 @@ describe.each([
     expectTickCount(tickCount);
   });
 });
+
+it('finds a stop without cargo in the unload checklist', async () => {
+  await renderPlan(
+    buildPlanRecord({ stops: [{ name: 'Bakery' }, { name: 'School' }] }),
+    'unload-checklist',
+  );
+
+  await pressButton('Find cargo');
+  await enterText(SEARCH_LABEL, 'sch');
+
+  expect(screen.getByRole('checkbox')).toHaveTextContent(/School/);
+});

@@ -1,4 +1,4 @@
-import { filterEntries } from '@/domain/cargo-search';
+import { filterEntries, matchesStop } from '@/domain/cargo-search';
 import { countPiecesOnBoard, isDeliverable, isResolved } from '@/domain/cargo-state';
 import type { Stop } from '@/domain/model';
 import type { UnitSystem } from '@/domain/units';
@@ -19,7 +19,7 @@ export function buildUnloadRows(
   return groups.flatMap((group): UnloadRow[] => {
     const isExpanded = query !== '' || isStopExpanded(group.stop);
     const entries = isExpanded ? filterEntries(group.entries, query) : [];
-    if (query !== '' && entries.length === 0) return [];
+    if (query !== '' && entries.length === 0 && !matchesStop(group.stop, query)) return [];
     return [
       { type: 'stop', key: `stop:${group.stop.id}`, group, isExpanded: entries.length > 0 },
       ...entries.map((entry, index): UnloadRow => ({
