@@ -51,6 +51,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first test of a file also transforms the app's modules, which is slow without a cache.
   testTimeout: 180_000,
+  // A worker's heap grows with each screen test file, until it is too large to exit in time.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('unit', 'android', { testMatch: ['<rootDir>/test/unit/**/*.test.ts'] }),
     createPlatformProject('ios'),

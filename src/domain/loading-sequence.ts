@@ -10,6 +10,20 @@ export interface SequenceEntry {
   blockerCount: number;
 }
 
+const entriesByItem = new WeakMap<CargoItem, SequenceEntry>();
+
+/** Returns the item's previous entry when it is equal, so that lists skip the unchanged rows. */
+function internEntry(entry: SequenceEntry): SequenceEntry {
+  const previous = entriesByItem.get(entry.item);
+  const isEqual =
+    previous?.stop === entry.stop &&
+    previous.loadNumber === entry.loadNumber &&
+    previous.blockerCount === entry.blockerCount;
+  if (isEqual) return previous;
+  entriesByItem.set(entry.item, entry);
+  return entry;
+}
+
 /**
  * Returns the plan's cargo from the front of the vehicle to the door, with reachability.
  * `canBlock` selects the items that count as blockers; the default is every item.
@@ -32,7 +46,7 @@ export function buildLoadingSequence(
       if (canBlock(item)) {
         blockerCountsByPosition[stop.position] = (blockerCountsByPosition[stop.position] ?? 0) + 1;
       }
-      return { item, stop, loadNumber: cargo.length - indexFromDoor, blockerCount };
+      return internEntry({ item, stop, loadNumber: cargo.length - indexFromDoor, blockerCount });
     })
     .reverse();
 }

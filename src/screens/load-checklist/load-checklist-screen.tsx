@@ -4,21 +4,16 @@ import { Header } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import type { VirtualListRef } from '@/components/virtual-list';
 import { filterEntries } from '@/domain/cargo-search';
-import { isNotLoaded } from '@/domain/cargo-state';
 import { calculateLoadProgress, isAwaitingLoad } from '@/domain/load-progress';
 import type { SequenceEntry } from '@/domain/loading-sequence';
 import type { CargoItem } from '@/domain/model';
 import { usePlan } from '@/hooks/use-plan';
-import { useSetting } from '@/hooks/use-setting';
-import { ChecklistItemRow } from '@/screens/checklist/checklist-item-row';
-import { ChecklistList } from '@/screens/checklist/checklist-list';
 import { ChecklistScreen } from '@/screens/checklist/checklist-screen';
 import { useCargoFinder } from '@/screens/checklist/use-cargo-finder';
 import { NoCargoState } from '@/screens/plan-detail/no-cargo-state';
-import { formatItemProblem, formatLineWeight } from '@/ui/format/cargo';
-import { joinDetails } from '@/ui/format/phrases';
 
 import { LoadFooter } from './load-footer';
+import { LoadList } from './load-list';
 import { LoadPanel, LoadProgressLine } from './load-overview';
 import { NotLoadedSheet } from './not-loaded-sheet';
 import { useLoadActions } from './use-load-actions';
@@ -27,7 +22,6 @@ const TITLE = 'Load checklist';
 
 export function LoadChecklistScreen(): ReactElement {
   const record = usePlan();
-  const unitSystem = useSetting('unitSystem');
   const { toggleItem, menuActions } = useLoadActions();
   const [sheetItem, setSheetItem] = useState<CargoItem | null>(null);
   const listRef = useRef<VirtualListRef<SequenceEntry>>(null);
@@ -89,31 +83,13 @@ export function LoadChecklistScreen(): ReactElement {
           <LoadFooter progress={progress} onLoaded={loadNextEntry} onNotLoaded={setSheetItem} />
         }
         renderList={(listHeader) => (
-          <ChecklistList
+          <LoadList
             ref={listRef}
-            data={entries}
+            entries={entries}
+            nextEntry={nextEntry}
             query={query}
             header={listHeader}
-            startIndex={(nextEntry?.loadNumber ?? 0) - 2}
-            keyExtractor={(entry) => entry.item.id}
-            renderItem={({ item: { item, stop, loadNumber }, index }) => (
-              <ChecklistItemRow
-                item={item}
-                details={joinDetails(
-                  `No. ${loadNumber}`,
-                  `Stop ${stop.position}`,
-                  formatLineWeight(item, unitSystem),
-                )}
-                problem={isNotLoaded(item) ? formatItemProblem(item) : null}
-                checked={item.loaded}
-                variant={isNotLoaded(item) ? 'unavailable' : 'checkbox'}
-                highlighted={item === nextEntry?.item}
-                isFirst={index === 0}
-                isLast={index === entries.length - 1}
-                onToggle={toggleItem}
-                onOpenMenu={setSheetItem}
-              />
-            )}
+            onOpenMenu={setSheetItem}
           />
         )}
       />

@@ -1,6 +1,14 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
@@ -26,6 +34,15 @@ import { LoadingRowMenu } from './loading-row-menu';
 import { OrderNotices } from './order-notices';
 import { OrderRulesSheet } from './order-rules-sheet';
 import { useOrderActions } from './use-order-actions';
+
+// A context, because a new `renderRow` would render every cell again on each move.
+const MovedItemIdContext = createContext<string | null>(null);
+
+/** Also highlights the row that was moved last, to show where it went. */
+function HighlightedRow(rowProps: ComponentProps<typeof LoadingRow>): ReactElement {
+  const wasMoved = use(MovedItemIdContext) === rowProps.item.id;
+  return <LoadingRow {...rowProps} highlighted={rowProps.highlighted || wasMoved} />;
+}
 
 interface LoadingListProps {
   listFooter: ReactNode;
@@ -58,12 +75,12 @@ export function LoadingList({ listFooter, sidebarFooter }: LoadingListProps): Re
   }
 
   const renderRow: RenderRow<SequenceEntry> = ({ item: entry, drag, isActive }) => (
-    <LoadingRow
+    <HighlightedRow
       {...entry}
       itemCount={itemCount}
       stopCount={stopCount}
       unitSystem={unitSystem}
-      highlighted={isActive || entry.item.id === movedItemId}
+      highlighted={isActive}
       onDragStart={drag}
       onMove={handleMove}
       onOpenMenu={setMenuItem}
@@ -79,51 +96,53 @@ export function LoadingList({ listFooter, sidebarFooter }: LoadingListProps): Re
         </>
       }
     >
-      <ReorderableList
-        ref={listRef}
-        rows={sequence}
-        getRowKey={(entry) => entry.item.id}
-        renderRow={renderRow}
-        onMove={(entry, loadNumber) => handleMove(entry.item, loadNumber)}
-        handleSide="left"
-        header={
-          <>
-            {!isWide && (
-              <PlannedVehiclePanel sequence={sequence} onSelectSegment={scrollToSegment} />
-            )}
-            <OrderNotices
-              record={record}
-              blockedCount={sequence.filter((entry) => entry.blockerCount > 0).length}
-              onShowRules={() => setIsRulesSheetOpen(true)}
-            />
-            <SectionHeader
-              title="1 = load first / deepest"
-              trailing={
-                <Chip
-                  variant="plain"
-                  icon={RefreshCw}
-                  label="Recalculate"
-                  onPress={recalculateOrder}
-                />
-              }
-            />
-          </>
-        }
-        footer={
-          <>
-            <SectionHeader title={`${itemCount} = load last / nearest door`} />
-            {record.plan.orderMode === 'custom' && (
-              <Button
-                variant="text"
-                icon={CircleQuestionMark}
-                label="How this order works"
-                onPress={() => setIsRulesSheetOpen(true)}
+      <MovedItemIdContext value={movedItemId}>
+        <ReorderableList
+          ref={listRef}
+          rows={sequence}
+          getRowKey={(entry) => entry.item.id}
+          renderRow={renderRow}
+          onMove={(entry, loadNumber) => handleMove(entry.item, loadNumber)}
+          handleSide="left"
+          header={
+            <>
+              {!isWide && (
+                <PlannedVehiclePanel sequence={sequence} onSelectSegment={scrollToSegment} />
+              )}
+              <OrderNotices
+                record={record}
+                blockedCount={sequence.filter((entry) => entry.blockerCount > 0).length}
+                onShowRules={() => setIsRulesSheetOpen(true)}
               />
-            )}
-            {listFooter}
-          </>
-        }
-      />
+              <SectionHeader
+                title="1 = load first / deepest"
+                trailing={
+                  <Chip
+                    variant="plain"
+                    icon={RefreshCw}
+                    label="Recalculate"
+                    onPress={recalculateOrder}
+                  />
+                }
+              />
+            </>
+          }
+          footer={
+            <>
+              <SectionHeader title={`${itemCount} = load last / nearest door`} />
+              {record.plan.orderMode === 'custom' && (
+                <Button
+                  variant="text"
+                  icon={CircleQuestionMark}
+                  label="How this order works"
+                  onPress={() => setIsRulesSheetOpen(true)}
+                />
+              )}
+              {listFooter}
+            </>
+          }
+        />
+      </MovedItemIdContext>
       {isRulesSheetOpen && <OrderRulesSheet onClose={() => setIsRulesSheetOpen(false)} />}
       {menuItem && (
         <LoadingRowMenu

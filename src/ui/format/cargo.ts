@@ -49,11 +49,8 @@ export function formatLoadingReason(
   stopCount: number,
   unitSystem: UnitSystem,
 ): string {
-  return joinDetails(
-    `Stop ${stop.position} of ${stopCount}`,
-    formatLineWeight(item, unitSystem),
-    item.fragile ? 'fragile – loaded later' : 'not fragile',
-  );
+  const fragility = item.fragile ? 'fragile – loaded later' : 'not fragile';
+  return `Stop ${stop.position} of ${stopCount} · ${formatLineWeight(item, unitSystem)} · ${fragility}`;
 }
 
 export function formatBlockedWarning(blockerCount: number): string {
