@@ -1,6 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { SheetImportStore } from '@/application/route-sheet/sheet-import-store';
@@ -12,6 +10,7 @@ import { hasCorrections } from '@/domain/route-sheet/sheet-choices';
 import { useApplication } from '@/hooks/use-application';
 import { DISCARD_CONFIRMATION } from '@/screens/shared/forms/use-editor';
 import { useExclusiveRunner } from '@/screens/shared/use-exclusive-runner';
+import { useLeaveGuard } from '@/screens/shared/use-leave-guard';
 import { formatDateTime } from '@/ui/format/dates';
 
 import { FlaggedRowsStep, type RowListKind } from './flagged-rows/flagged-rows-step';
@@ -25,7 +24,6 @@ import { useTapGuard } from './use-tap-guard';
 /** The steps share one route, because none of them can be opened without the one before it. */
 export function RouteSheetImportScreen(): ReactElement {
   const application = useApplication();
-  const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const runExclusively = useExclusiveRunner();
   const [store] = useState(() => new SheetImportStore(application));
@@ -36,7 +34,6 @@ export function RouteSheetImportScreen(): ReactElement {
   const [refusal, setRefusal] = useState<TitledMessage | null>(null);
   // "Create plan" takes the position of the previous step's button, and must not get its second tap.
   const [isTapGuarded, activateTapGuard] = useTapGuard();
-  const isImportedRef = useRef(false);
 
   function openSource(read: () => Promise<void>): void {
     void runExclusively(() => {
@@ -72,17 +69,7 @@ export function RouteSheetImportScreen(): ReactElement {
     }
   }
 
-  // Covers the header button, the Android back button and the iOS swipe.
-  usePreventRemove(sheet !== null || pastedText !== null, ({ data }) => {
-    if (isImportedRef.current) navigation.dispatch(data.action);
-    else void openPreviousStep();
-  });
-
-  function leaveScreen(navigate: () => void): void {
-    isImportedRef.current = true;
-    // The user may have left during a slow write.
-    if (navigation.isFocused()) navigate();
-  }
+  const { leaveScreen } = useLeaveGuard(sheet !== null || pastedText !== null, openPreviousStep);
 
   if (sheet) {
     return (

@@ -1,7 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import {
   useForm,
   useFormState,
@@ -15,6 +13,7 @@ import type { GenericSchema } from 'valibot';
 import { navigateBack } from '@/components/layout/header';
 import { useConfirmation, type Confirmation } from '@/components/overlays/confirmation';
 import { useExclusiveRunner } from '@/screens/shared/use-exclusive-runner';
+import { useLeaveGuard } from '@/screens/shared/use-leave-guard';
 import { describeSaveError } from '@/ui/error-messages';
 
 export const DISCARD_CONFIRMATION: Confirmation = {
@@ -48,38 +47,26 @@ export function useEditor<Input extends FieldValues, Output>(
   schema: GenericSchema<Input, Output>,
   defaultValues: DefaultValues<Input>,
 ): Editor<Input, Output> {
-  const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const form = useForm({ resolver: valibotResolver(schema), defaultValues });
   const { isDirty } = useFormState({ control: form.control });
   const [saveError, setSaveError] = useState<string | null>(null);
   const runExclusively = useExclusiveRunner();
-  const isClosingRef = useRef(false);
-
-  // Covers the header button, the Android back button and the iOS swipe.
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isClosingRef.current || (await requestConfirmation(DISCARD_CONFIRMATION))) {
-      navigation.dispatch(data.action);
-    }
+  const { leaveScreen, isLeaving } = useLeaveGuard(isDirty, async (resumeNavigation) => {
+    if (await requestConfirmation(DISCARD_CONFIRMATION)) resumeNavigation();
   });
 
   async function runWrite(write: () => Promise<void>): Promise<void> {
-    if (isClosingRef.current) return;
+    if (isLeaving()) return;
     setSaveError(null);
     await runExclusively(write).catch((error: unknown) => setSaveError(describeSaveError(error)));
-  }
-
-  function closeEditor(navigate: () => void = navigateBack): void {
-    isClosingRef.current = true;
-    // The user may have left during a slow write.
-    if (navigation.isFocused()) navigate();
   }
 
   return {
     form,
     saveError,
     runWrite,
-    closeEditor,
+    closeEditor: (navigate = navigateBack) => leaveScreen(navigate),
     submitForm: (write) => runWrite(form.handleSubmit(write)),
     fillForm: (values) => form.reset(values, { keepDefaultValues: true, keepFieldsRef: true }),
     restartForm: (values, focusedField) => {
