@@ -13,6 +13,7 @@ import type { CargoItem, DeliveryException } from '@/domain/model';
 import { useApplication } from '@/hooks/use-application';
 import { usePlanId } from '@/hooks/use-plan';
 import { DISCARD_CONFIRMATION } from '@/screens/shared/forms/use-editor';
+import { SaveErrorNotice } from '@/screens/shared/save-error-notice';
 import { describeSaveError } from '@/ui/error-messages';
 import { announceAction } from '@/ui/feedback';
 import { formatCount } from '@/ui/format/phrases';
@@ -86,7 +87,7 @@ export function ProblemSheet({
             title={`This replaces ${formatCount(replacedCount, 'earlier problem')}`}
           />
         )}
-        {saveError !== null && <Notice tone="error" title="Could not save" message={saveError} />}
+        <SaveErrorNotice message={saveError} />
         <ButtonRow
           secondary={
             exception && (

@@ -11,6 +11,7 @@ import { listRowsWithStatus } from '@/domain/route-sheet/sheet-review';
 import { useReview } from '@/screens/route-sheet-import/review-context';
 import { describeQuestion } from '@/screens/route-sheet-import/review-messages';
 import { switchToPlan } from '@/screens/shared/plan-routes';
+import { SaveErrorNotice } from '@/screens/shared/save-error-notice';
 import { describeOrderChange } from '@/screens/shared/use-plan-edits';
 import { describeSaveError } from '@/ui/error-messages';
 import { announceAction } from '@/ui/feedback';
@@ -96,7 +97,7 @@ export function ReviewFooter({
       {hasSubmitted && openQuestion && (
         <Notice tone="warning" title="Answer the question above first" />
       )}
-      {saveError !== null && <Notice tone="error" title="Could not save" message={saveError} />}
+      <SaveErrorNotice message={saveError} />
       <Button
         label={getButtonLabel(destination)}
         disabled={isTapGuarded || progress !== null || destination.drafts.length === 0}

@@ -7,8 +7,8 @@ import { ButtonRow } from '@/components/button-row';
 import { Header } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { useColumnStyle } from '@/components/layout/scroll-content';
-import { Notice } from '@/components/notice';
 import { Column, Row } from '@/components/stack';
+import { SaveErrorNotice } from '@/screens/shared/save-error-notice';
 import { spacing } from '@/ui/tokens';
 import { useWindowLayout } from '@/ui/window-layout';
 
@@ -50,7 +50,7 @@ export function EditorScreen({
   );
   const footer = (
     <Column gap="sm" onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-      {saveError !== null && <Notice tone="error" title="Could not save" message={saveError} />}
+      <SaveErrorNotice message={saveError} />
       {!hasHeaderButtons && <ButtonRow secondary={addAnotherButton} primary={saveButton} />}
     </Column>
   );
