@@ -65,10 +65,10 @@ export class PlanStore {
     }
     this.state.setState({ status: 'ready' });
 
-    if (this.listUnloadedIds().length > 0) {
+    if (this.listUnreadIds().length > 0) {
       await delay(backgroundDelayMs);
       // The newest plans are the likeliest to be opened or searched for.
-      await this.loadRecords(this.listUnloadedIds().reverse());
+      await this.loadRecords(this.listUnreadIds().reverse());
     }
     await this.refreshSummaryCache();
   }
@@ -205,7 +205,7 @@ export class PlanStore {
     }
   }
 
-  private listUnloadedIds(): string[] {
+  private listUnreadIds(): string[] {
     const planIds = [...this.state.getState().summaries.keys()];
     return planIds.filter((planId) => !this.savedRecords.has(planId));
   }
