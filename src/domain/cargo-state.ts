@@ -18,6 +18,10 @@ export function isNotLoaded(item: CargoItem): boolean {
   return item.notLoadedReason !== null;
 }
 
+export function isAwaitingLoad(item: CargoItem): boolean {
+  return !item.loaded && !isNotLoaded(item);
+}
+
 export function countNotLoadedPieces(item: CargoItem): number {
   return isNotLoaded(item) ? item.quantity : 0;
 }

@@ -161,6 +161,16 @@ export const stopFormSchema = v.object({
   notes: noteTextSchema,
 });
 
+function createCargoLineEntries(unitSystem: UnitSystem): {
+  unitWeightKg: v.GenericSchema<MeasureInput, number | null>;
+  quantity: v.GenericSchema<string, number>;
+} {
+  return {
+    unitWeightKg: createMeasureInputSchema(WEIGHT_UNITS[unitSystem], MAX_UNIT_WEIGHT_KG),
+    quantity: createCountTextSchema(MAX_QUANTITY),
+  };
+}
+
 export function createCargoFormSchema(
   unitSystem: UnitSystem,
 ): v.GenericSchema<CargoFormValues, CargoDetails> {
@@ -168,8 +178,7 @@ export function createCargoFormSchema(
   return v.object({
     label: labelSchema,
     stopId: v.string(),
-    unitWeightKg: createMeasureInputSchema(WEIGHT_UNITS[unitSystem], MAX_UNIT_WEIGHT_KG),
-    quantity: createCountTextSchema(MAX_QUANTITY),
+    ...createCargoLineEntries(unitSystem),
     lengthCm: dimensionSchema,
     widthCm: dimensionSchema,
     heightCm: dimensionSchema,
@@ -183,11 +192,7 @@ export function parseCargoLine(
   values: Pick<CargoFormValues, 'unitWeightKg' | 'quantity'>,
   unitSystem: UnitSystem,
 ): Pick<CargoDetails, 'unitWeightKg' | 'quantity'> | null {
-  const lineSchema = v.object({
-    unitWeightKg: createMeasureInputSchema(WEIGHT_UNITS[unitSystem], MAX_UNIT_WEIGHT_KG),
-    quantity: createCountTextSchema(MAX_QUANTITY),
-  });
-  const result = v.safeParse(lineSchema, values);
+  const result = v.safeParse(v.object(createCargoLineEntries(unitSystem)), values);
   return result.success ? result.output : null;
 }
 

@@ -1,6 +1,6 @@
-import { isNotLoaded } from './cargo-state';
+import { isAwaitingLoad, isNotLoaded } from './cargo-state';
 import { buildLoadingSequence, type SequenceEntry } from './loading-sequence';
-import type { CargoItem, PlanRecord } from './model';
+import type { PlanRecord } from './model';
 import { sumWeightKg } from './weight';
 
 export interface LoadProgress {
@@ -11,10 +11,6 @@ export interface LoadProgress {
   loadedCount: number;
   loadedWeightKg: number;
   totalWeightKg: number;
-}
-
-export function isAwaitingLoad(item: CargoItem): boolean {
-  return !item.loaded && !isNotLoaded(item);
 }
 
 export function calculateLoadProgress(record: PlanRecord): LoadProgress {

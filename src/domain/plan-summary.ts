@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { isNotLoaded, isPlanDone } from './cargo-state';
+import { isAwaitingLoad, isPlanDone } from './cargo-state';
 import type { PlanRecord } from './model';
 import { sumWeightKg } from './weight';
 
@@ -26,7 +26,7 @@ export type PlanStatus = PlanSummary['status'];
 export function getPlanStatus(record: PlanRecord): PlanStatus {
   if (isPlanDone(record)) return 'done';
   if (record.cargo.some((item) => item.unloaded || item.deliveryException)) return 'unloading';
-  if (record.cargo.some((item) => item.loaded || isNotLoaded(item))) return 'loading';
+  if (!record.cargo.every(isAwaitingLoad)) return 'loading';
   return 'planned';
 }
 

@@ -23,6 +23,7 @@ export interface UnloadProgress {
   /** In unload order. */
   groups: UnloadGroup[];
   nextStop: Stop | null;
+  finishedStopCount: number;
   unloadedCount: number;
   weightOnBoardKg: number;
   /** A route without cargo is finished when every stop is ticked. */
@@ -62,6 +63,7 @@ export function calculateUnloadProgress(record: PlanRecord): UnloadProgress {
     sequence: [...entriesFromDoor].reverse(),
     groups,
     nextStop,
+    finishedStopCount: stops.filter((stop) => stop.unloaded).length,
     unloadedCount: cargo.filter((item) => item.unloaded).length,
     weightOnBoardKg: sumWeightKg(cargo, countPiecesOnBoard),
     isFinished: isPlanDone(record) || (stops.length > 0 && nextStop === null),

@@ -1,4 +1,4 @@
-import { countRetainedPieces, isNotLoaded, isResolved } from './cargo-state';
+import { countRetainedPieces, isAwaitingLoad, isNotLoaded, isResolved } from './cargo-state';
 import type { SequenceEntry } from './loading-sequence';
 import type { Stop } from './model';
 
@@ -61,7 +61,7 @@ export function buildLoadingSegments(
 ): VehicleSegment[] {
   return buildSegments(sequence, ({ entries }) => {
     if (nextEntry && entries.includes(nextEntry)) return 'next';
-    return entries.every(({ item }) => item.loaded || isNotLoaded(item)) ? 'loaded' : 'to-load';
+    return entries.some(({ item }) => isAwaitingLoad(item)) ? 'to-load' : 'loaded';
   });
 }
 

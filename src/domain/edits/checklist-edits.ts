@@ -1,4 +1,4 @@
-import { IMPLIED_REMAINS_ON_BOARD, isNotLoaded } from '@/domain/cargo-state';
+import { IMPLIED_REMAINS_ON_BOARD, isAwaitingLoad, isNotLoaded } from '@/domain/cargo-state';
 import { syncItemFlags, syncStopFlags } from '@/domain/derived-fields';
 import type { CargoItem, DeliveryException, NotLoadedReason, PlanRecord } from '@/domain/model';
 
@@ -34,7 +34,7 @@ export function markItemNotLoaded(
 }
 
 export function markAllLoaded(record: PlanRecord): PlanRecord {
-  return setProgress(record, (item) => !item.loaded && !isNotLoaded(item), { loaded: true });
+  return setProgress(record, isAwaitingLoad, { loaded: true });
 }
 
 export function resetLoadChecklist(record: PlanRecord): PlanRecord {

@@ -34,8 +34,7 @@ const MISSING: SummarySection = { title: 'Missing', countPieces: countMissingPie
 export function RouteSummaryScreen(): ReactElement {
   const record = usePlan();
   const { plan, stops, cargo } = record;
-  const { groups, isFinished } = calculateUnloadProgress(record);
-  const finishedStopCount = stops.filter((stop) => stop.unloaded).length;
+  const { groups, finishedStopCount, isFinished } = calculateUnloadProgress(record);
   const countItems = ({ countPieces }: SummarySection): number =>
     cargo.filter((item) => countPieces(item) > 0).length;
   const shareButton = (

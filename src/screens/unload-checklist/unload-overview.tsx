@@ -57,7 +57,7 @@ export function UnloadProgressLine({ progress, onPanel }: UnloadProgressLineProp
     return (
       <ProgressLine
         onPanel={onPanel}
-        doneCount={progress.groups.filter(({ stop }) => stop.unloaded).length}
+        doneCount={progress.finishedStopCount}
         totalCount={progress.groups.length}
         participle="visited"
         detail="No cargo"

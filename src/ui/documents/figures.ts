@@ -32,9 +32,8 @@ export function listProgressFigures(
   unitSystem: UnitSystem,
 ): Figure[] {
   const { stops, cargo } = record;
-  const finishedStopCount = stops.filter((stop) => stop.unloaded).length;
   return [
-    { caption: 'Stops done', value: `${finishedStopCount} of ${stops.length}` },
+    { caption: 'Stops done', value: `${progress.finishedStopCount} of ${stops.length}` },
     { caption: 'Unloaded', value: `${progress.unloadedCount} of ${cargo.length}` },
     { caption: 'Problems', value: formatNumber(countProblems(record)) },
     { caption: 'Still on board', value: formatWeight(progress.weightOnBoardKg, unitSystem) },

@@ -1,4 +1,5 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
 import type { VehicleSegment } from '@/domain/vehicle-segments';
 
@@ -71,7 +72,7 @@ function distributeByItemCount(
   totalWidth: number,
   minSlotWidth: number,
 ): number[] {
-  const itemCount = segments.reduce((total, segment) => total + segment.itemCount, 0);
+  const itemCount = sumBy(segments, (segment) => segment.itemCount);
   const spareWidth = totalWidth - segments.length * minSlotWidth;
   return segments.map((segment) => minSlotWidth + (spareWidth * segment.itemCount) / itemCount);
 }
